@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { idSchema } from '../common';
+
+export const departmentSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  programId: idSchema,
+  retired: z.boolean(),
+});
+export type Department = z.infer<typeof departmentSchema>;
+
+/** A retired location stays in the catalog, because old records refer to it. */
+export const locationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  departmentId: idSchema,
+  retired: z.boolean(),
+});
+export type Location = z.infer<typeof locationSchema>;
+
+export const personSchema = z.object({ id: idSchema, fullName: z.string() });
+export type Person = z.infer<typeof personSchema>;
+
+export const catalogSchema = z.object({
+  departments: z.array(departmentSchema),
+  locations: z.array(locationSchema),
+  faculty: z.array(personSchema),
+});
+export type Catalog = z.infer<typeof catalogSchema>;

@@ -1,0 +1,5 @@
+export * from './apiError';
+export * from './dates';
+export * from './format';
+export * from './schemas';
+export * from './search';

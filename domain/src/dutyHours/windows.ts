@@ -1,0 +1,85 @@
+import { addDays, isDateInRange, type DateRange } from '../common';
+import { getDurationMs, isCounted } from '../hours';
+import { WINDOW_DAYS, WINDOW_WEEKS } from './limits';
+import { roundToQuarterHours } from './measure';
+import type { DutyEntry } from './schemas';
+
+/** A date with at least one counted entry. */
+export interface WorkDay {
+  date: string;
+  durationMs: number;
+  entries: DutyEntry[];
+}
+
+export interface WindowTotals {
+  meanWeeklyHours: number;
+  daysOff: number;
+}
+
+/** A 28-day window, as the slice [startIndex, endIndex) of the work days. */
+export interface DutyWindow extends WindowTotals {
+  startIndex: number;
+  endIndex: number;
+}
+
+export function compareEntries(first: DutyEntry, second: DutyEntry): number {
+  if (first.date !== second.date) {
+    return first.date < second.date ? -1 : 1;
+  }
+  return Date.parse(first.start) - Date.parse(second.start);
+}
+
+export function groupWorkDays(countedEntries: readonly DutyEntry[]): WorkDay[] {
+  const workDays: WorkDay[] = [];
+  for (const entry of [...countedEntries].sort(compareEntries)) {
+    const durationMs = getDurationMs(entry);
+    const currentDay = workDays.at(-1);
+    if (currentDay?.date === entry.date) {
+      currentDay.durationMs += durationMs;
+      currentDay.entries.push(entry);
+    } else {
+      workDays.push({ date: entry.date, durationMs, entries: [entry] });
+    }
+  }
+  return workDays;
+}
+
+function calculateTotals(workDays: readonly WorkDay[]): WindowTotals {
+  const durationMs = workDays.reduce((total, day) => total + day.durationMs, 0);
+  return {
+    meanWeeklyHours: roundToQuarterHours(durationMs) / WINDOW_WEEKS,
+    daysOff: WINDOW_DAYS - workDays.length,
+  };
+}
+
+/**
+ * Lists the windows that start on a work day. The entries of any other window
+ * are a subset of one of these, so it cannot add a violation.
+ */
+export function listWindows(workDays: readonly WorkDay[]): DutyWindow[] {
+  let endIndex = 0;
+  return workDays.map((firstDay, startIndex) => {
+    const lastDate = addDays(firstDay.date, WINDOW_DAYS - 1);
+    while (endIndex < workDays.length && workDays[endIndex].date <= lastDate) {
+      endIndex += 1;
+    }
+    const totals = calculateTotals(workDays.slice(startIndex, endIndex));
+    return { startIndex, endIndex, ...totals };
+  });
+}
+
+/** Returns the 28 days that end on `lastDate`. */
+export function getWindowRange(lastDate: string): DateRange {
+  return { from: addDays(lastDate, 1 - WINDOW_DAYS), to: lastDate };
+}
+
+export function getWindowTotals(
+  entries: readonly DutyEntry[],
+  lastDate: string,
+): WindowTotals {
+  const range = getWindowRange(lastDate);
+  const countedEntries = entries.filter(
+    entry => isCounted(entry) && isDateInRange(entry.date, range),
+  );
+  return calculateTotals(groupWorkDays(countedEntries));
+}

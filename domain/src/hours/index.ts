@@ -1,0 +1,6 @@
+export * from './batchApproval';
+export * from './commands';
+export * from './editWindow';
+export * from './schemas';
+export * from './transitions';
+export * from './validation';
