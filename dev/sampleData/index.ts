@@ -1,0 +1,39 @@
+import type { Queryable } from '../../server/src/db/database';
+import { toLocalDateTime } from '../../server/src/time-zones';
+import { insertProgram, insertUser } from '../database/records';
+import type { SampleContext } from './context';
+import { insertSampleHours } from './hours';
+import { SAMPLE_PEOPLE } from './people';
+import { MEDICINE_PROGRAM, SURGERY_PROGRAM } from './programs';
+
+async function insertAccounts(
+  database: Queryable,
+  now: Date,
+): Promise<SampleContext> {
+  const program = await insertProgram(database, SURGERY_PROGRAM);
+  const otherProgram = await insertProgram(database, MEDICINE_PROGRAM);
+  const users = {} as SampleContext['users'];
+  for (const person of SAMPLE_PEOPLE) {
+    const personProgram = person.login.startsWith('other.')
+      ? otherProgram
+      : program;
+    users[person.login] = await insertUser(database, personProgram, person);
+  }
+  const today = toLocalDateTime(now, program.timeZone).date;
+  return { database, program, otherProgram, users, now, today };
+}
+
+/** Does nothing if the database already has a program. */
+export function loadSampleData(database: Queryable, now: Date): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const existingProgram = await transaction
+      .selectFrom('programs')
+      .select('id')
+      .executeTakeFirst();
+    if (existingProgram) {
+      return;
+    }
+    const context = await insertAccounts(transaction, now);
+    await insertSampleHours(context);
+  });
+}

@@ -1,0 +1,35 @@
+import type { Generated } from 'kysely';
+import type { AuthTables } from '../features/auth/auth.tables';
+import type { CatalogTables } from '../features/catalog/catalog.tables';
+import type { HoursTables } from '../features/hours/hours.tables';
+import type { ViolationsTables } from '../features/violations/violations.tables';
+import type { JsonColumn } from './columns';
+
+interface WritePathTables {
+  idempotency_keys: {
+    userId: string;
+    key: string;
+    requestHash: string;
+    response: JsonColumn<unknown>;
+    createdAt: string;
+  };
+  audit_events: {
+    id: Generated<number>;
+    actorId: string;
+    ownerId: string | null;
+    action: string;
+    recordId: string;
+    before: JsonColumn<Record<string, unknown>> | null;
+    after: JsonColumn<Record<string, unknown>> | null;
+    savedAt: string;
+    receivedAt: string;
+  };
+}
+
+export interface Tables
+  extends
+    WritePathTables,
+    AuthTables,
+    CatalogTables,
+    HoursTables,
+    ViolationsTables {}

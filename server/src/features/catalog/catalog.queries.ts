@@ -1,0 +1,61 @@
+import {
+  createNotFoundError,
+  type Department,
+  type Location,
+  type Person,
+} from '@wardtally/domain';
+import type { Queryable } from '../../db/database';
+
+const LOCATION_COLUMNS = ['id', 'name', 'departmentId', 'retired'] as const;
+
+export function listDepartments(
+  database: Queryable,
+  programId: string,
+): Promise<Department[]> {
+  return database
+    .selectFrom('departments')
+    .select(['id', 'name', 'programId', 'retired'])
+    .where('programId', '=', programId)
+    .orderBy('name')
+    .execute();
+}
+
+export function listLocations(
+  database: Queryable,
+  programId: string,
+): Promise<Location[]> {
+  return database
+    .selectFrom('locations')
+    .select(LOCATION_COLUMNS)
+    .where('programId', '=', programId)
+    .orderBy('name')
+    .execute();
+}
+
+/** Includes retired locations, which a queued write may still refer to. */
+export function getLocation(
+  database: Queryable,
+  programId: string,
+  locationId: string,
+): Promise<Location> {
+  return database
+    .selectFrom('locations')
+    .select(LOCATION_COLUMNS)
+    .where('programId', '=', programId)
+    .where('id', '=', locationId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('location'));
+}
+
+export function listFaculty(
+  database: Queryable,
+  programId: string,
+): Promise<Person[]> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'fullName'])
+    .where('programId', '=', programId)
+    .where('role', '=', 'faculty')
+    .where('deactivatedAt', 'is', null)
+    .orderBy('fullName')
+    .execute();
+}

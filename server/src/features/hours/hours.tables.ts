@@ -1,0 +1,5 @@
+import type { HourEntry } from '@wardtally/domain';
+
+export interface HoursTables {
+  hour_entries: HourEntry;
+}

@@ -1,0 +1,66 @@
+import { Injectable } from '@nestjs/common';
+import { Database, type Queryable } from '../db/database';
+import { lockUsers } from '../db/locks';
+import {
+  buildAuditEvent,
+  insertAuditEvents,
+  type AuditedChange,
+  type AuditEvent,
+} from './audit';
+import { findStoredResponse, storeResponse } from './idempotency';
+import type { IdempotentRequest } from './request-context';
+
+/** A RequestContext satisfies this; so can a write made without a session. */
+export interface WriteContext {
+  user: { id: string };
+  now: Date;
+  savedAt: Date;
+  idempotency?: IdempotentRequest;
+}
+
+export interface Write {
+  transaction: Queryable;
+  recordChange<Row extends object>(change: AuditedChange<Row>): void;
+}
+
+@Injectable()
+export class WriteService {
+  constructor(private readonly database: Database) {}
+
+  /**
+   * The write path of every feature. Runs `operation` in one transaction,
+   * under the acting user's lock, and commits its audit events and idempotency
+   * record with it. A repeated request gets the stored response instead.
+   */
+  runWrite<Response extends object>(
+    context: WriteContext,
+    operation: (write: Write) => Promise<Response>,
+  ): Promise<Response> {
+    const { user, idempotency, now } = context;
+    return this.database.transaction().execute(async transaction => {
+      await lockUsers(transaction, [user.id]);
+      if (idempotency) {
+        const stored = await findStoredResponse(
+          transaction,
+          user.id,
+          idempotency,
+        );
+        if (stored) {
+          return stored as Response;
+        }
+      }
+
+      const auditEvents: AuditEvent[] = [];
+      const response = await operation({
+        transaction,
+        recordChange: change => auditEvents.push(buildAuditEvent(change)),
+      });
+
+      await insertAuditEvents(transaction, auditEvents, context);
+      if (idempotency) {
+        await storeResponse(transaction, user.id, idempotency, response, now);
+      }
+      return response;
+    });
+  }
+}

@@ -1,0 +1,40 @@
+import type { LocalDateTime } from '@wardtally/domain';
+import { LRUCache } from 'lru-cache';
+import { DateTime, IANAZone } from 'luxon';
+import { z } from 'zod';
+
+// Cached because each check constructs an Intl.DateTimeFormat, which is slow.
+const validityByZone = new LRUCache<string, boolean>({
+  max: 1000,
+  memoMethod: name => IANAZone.isValidZone(name),
+});
+
+export const timeZoneSchema = z
+  .string()
+  .refine(
+    name => name.length <= 64 && validityByZone.memo(name),
+    'Not an IANA time zone, such as America/New_York.',
+  );
+
+export function toLocalDateTime(
+  instant: string | Date,
+  timeZone: string,
+): LocalDateTime {
+  const localIso = DateTime.fromJSDate(new Date(instant), {
+    zone: timeZone,
+  }).toISO();
+  if (localIso === null) {
+    throw new RangeError(`Invalid instant ${instant} or timeZone ${timeZone}`);
+  }
+  return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
+}
+
+/** Returns the ISO instant of a wall-clock time in `timeZone`. */
+export function toInstant(
+  { date, time }: LocalDateTime,
+  timeZone: string,
+): string {
+  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone })
+    .toJSDate()
+    .toISOString();
+}
