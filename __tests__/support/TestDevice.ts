@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import initSqlJs from 'sql.js';
+import { FAKE_PASSCODE } from '../../dev/fakeApi/fakeData';
+import { FakeServer } from '../../dev/fakeApi/FakeServer';
+import { SessionManager } from '../../src/services/session/SessionManager';
+import TestDateTimePicker from './TestDateTimePicker';
+
+const sqlJs = initSqlJs();
+
+function wrapDatabase(database) {
+  return {
+    execAsync: async sql => database.exec(sql),
+    runAsync: async (sql, params) => database.run(sql, params),
+    getAllAsync: async (sql, params) => {
+      const rows = [];
+      database.each(sql, params, row => rows.push(row));
+      return rows;
+    },
+  };
+}
+
+/** A phone whose real SQLite database and keychain persist across restarts. */
+export class TestDevice {
+  refreshToken = null;
+  connectivityListeners = new Set();
+  manager;
+  services;
+
+  private constructor(
+    readonly server,
+    readonly sqlite,
+    extraServices,
+  ) {
+    this.services = {
+      apiClient: server,
+      openDatabase: async () => sqlite,
+      createId: randomUUID,
+      DateTimePicker: TestDateTimePicker,
+      tokenStore: {
+        readToken: async () => this.refreshToken,
+        writeToken: async token => (this.refreshToken = token),
+        clearToken: async () => (this.refreshToken = null),
+      },
+      connectivity: {
+        subscribe: listener => {
+          this.connectivityListeners.add(listener);
+          listener(!server.network.isOffline);
+          return () => this.connectivityListeners.delete(listener);
+        },
+      },
+      ...extraServices,
+    };
+  }
+
+  static async create(server = new FakeServer(), extraServices = {}) {
+    const { Database } = await sqlJs;
+    return new TestDevice(server, wrapDatabase(new Database()), extraServices);
+  }
+
+  get session() {
+    return this.manager.state.getState().session;
+  }
+
+  get outboxItems() {
+    return this.session.outbox.state.getState().items;
+  }
+
+  /** Starts or restarts the app's services, without rendering. */
+  async restart() {
+    this.manager?.stop();
+    this.manager = await SessionManager.start(this.services);
+  }
+
+  async signIn(login) {
+    await this.restart();
+    const email = `${login}@example.org`;
+    await this.manager.signIn(
+      await this.server.auth.signIn({ email, passcode: FAKE_PASSCODE }),
+    );
+    return this.session.user;
+  }
+
+  setOnline(isOnline) {
+    this.server.network.isOffline = !isOnline;
+    this.connectivityListeners.forEach(listener => listener(isOnline));
+  }
+}

@@ -1,0 +1,62 @@
+import type { ApiError, User } from '@wardtally/domain';
+import type { Api, ApiClient } from '../../src/services/api';
+import type { TokenProvider } from '../../src/services/api/types';
+import { FakeAuth, getFakeUser } from './FakeAuth';
+import { createFakeCatalog } from './fakeData';
+import { FakeHours } from './FakeHours';
+import { FakeNetwork } from './FakeNetwork';
+import type { FakeConnection } from './types';
+
+/** An in-memory API for the app's tests. Its rules come from the domain. */
+export class FakeServer implements ApiClient {
+  readonly network = new FakeNetwork();
+  readonly auth = new FakeAuth(this.network);
+  readonly catalog = createFakeCatalog();
+  readonly hours = new FakeHours();
+  /** Each write takes the first of these errors, if there is one, and throws it. */
+  readonly writeErrors: ApiError[] = [];
+
+  private readonly responsesByKey = new Map<string, unknown>();
+
+  createApi(tokens: TokenProvider): Api {
+    const connection = this.createConnection(tokens);
+    return {
+      session: {
+        signOut: () => connection.handleRequest(() => ({ ok: true })),
+      },
+      catalog: {
+        getCatalog: () => connection.handleRequest(() => this.catalog),
+      },
+      hours: this.hours.createApi(connection),
+    };
+  }
+
+  private createConnection(tokens: TokenProvider): FakeConnection {
+    return {
+      catalog: this.catalog,
+      handleRequest: async (handler, metadata) => {
+        const user = getFakeUser(await tokens.getAccessToken());
+        return this.network.transmit(() =>
+          metadata
+            ? this.runWrite(metadata.idempotencyKey, user, handler)
+            : handler(user),
+        );
+      },
+    };
+  }
+
+  private runWrite<Response>(
+    idempotencyKey: string,
+    user: User,
+    handler: (user: User) => Response,
+  ): Response {
+    if (!this.responsesByKey.has(idempotencyKey)) {
+      const error = this.writeErrors.shift();
+      if (error) {
+        throw error;
+      }
+      this.responsesByKey.set(idempotencyKey, handler(user));
+    }
+    return this.responsesByKey.get(idempotencyKey) as Response;
+  }
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../config/theme';
+
+interface ColumnProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  /** Takes the remaining space of its parent. */
+  isFlexible?: boolean;
+}
+
+export default function Column({
+  gap,
+  isFlexible,
+  style,
+  ...viewProps
+}: ColumnProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      style={[
+        gap && { gap: spacing[gap] },
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import TextField, { type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A TextField bound to a string value of a react-hook-form form. */
+export default function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...textFieldProps}
+    />
+  );
+}

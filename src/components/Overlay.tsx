@@ -1,0 +1,81 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { colors } from '../config/theme';
+
+const ANIMATION_MS = 200;
+
+const PLACEMENTS = {
+  center: { animationIn: 'fadeIn', animationOut: 'fadeOut' },
+  bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown' },
+  right: { animationIn: 'slideInRight', animationOut: 'slideOutRight' },
+} as const;
+
+interface OverlayProps extends PropsWithChildren {
+  isVisible: boolean;
+  /** The accessible name. */
+  label: string;
+  placement: keyof typeof PLACEMENTS;
+  /** Called for the backdrop and for Android's back button. */
+  onClose(): void;
+  /** iOS cannot present another modal until this has been called. */
+  onHidden?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The modal under every dialog, sheet and menu. */
+export default function Overlay({
+  isVisible,
+  label,
+  placement,
+  onClose,
+  onHidden,
+  style,
+  children,
+}: OverlayProps): ReactElement {
+  const { width } = useWindowDimensions();
+  // On Android the window height can exclude the system bars.
+  const { height } = useSafeAreaFrame();
+  return (
+    <Modal
+      {...PLACEMENTS[placement]}
+      isVisible={isVisible}
+      aria-label={label}
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      backdropTransitionInTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={1}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.46}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.content, styles[placement], style]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  content: { flex: 1, pointerEvents: 'box-none' },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  right: { alignItems: 'flex-end' },
+});

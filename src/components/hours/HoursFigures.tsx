@@ -1,0 +1,32 @@
+import {
+  DUTY_LIMITS,
+  formatCount,
+  formatHours,
+  WINDOW_DAYS,
+  type WindowTotals,
+} from '@wardtally/domain';
+import type { ReactElement } from 'react';
+import FigureCard from '../FigureCard';
+import Grid from '../Grid';
+
+export default function HoursFigures({
+  meanWeeklyHours,
+  daysOff,
+}: WindowTotals): ReactElement {
+  return (
+    <Grid>
+      <FigureCard
+        icon="clock-outline"
+        tone={meanWeeklyHours > DUTY_LIMITS.weekly_80 ? 'problem' : 'brand'}
+        figure={formatHours(meanWeeklyHours)}
+        caption={`a week, limit ${DUTY_LIMITS.weekly_80}`}
+      />
+      <FigureCard
+        icon="weather-sunny"
+        tone={daysOff < DUTY_LIMITS.day_off_1_in_7 ? 'problem' : 'done'}
+        figure={formatCount(daysOff, 'day')}
+        caption={`off in the last ${WINDOW_DAYS}`}
+      />
+    </Grid>
+  );
+}

@@ -1,0 +1,23 @@
+// The table of screens. It drives the navigator, the Home tiles and the side
+// menu, so a screen is reachable only by the roles listed for it.
+import type { Role } from '@wardtally/domain';
+import type { NamedLink, ScreenDefinition } from '../../types/screenDefinition';
+import { ACCOUNT_SCREENS } from './account';
+import { HOME_SCREEN } from './home';
+import { HOURS_SCREENS } from './hours';
+
+const SCREENS: ScreenDefinition[] = [
+  HOME_SCREEN,
+  ...HOURS_SCREENS,
+  ...ACCOUNT_SCREENS,
+];
+
+export function listScreens(role: Role): ScreenDefinition[] {
+  return SCREENS.filter(screen => screen.roles.includes(role));
+}
+
+export function listLinks(role: Role): NamedLink[] {
+  return listScreens(role).flatMap(({ name, link }) =>
+    link ? [{ name, ...link }] : [],
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { DiscardDialogProps } from '../components/DiscardDialog';
+import { useAppNavigation } from './useAppNavigation';
+
+export interface DiscardGuard {
+  dialogProps: DiscardDialogProps;
+  /** Leaves without asking, as after a save. Goes back by default. */
+  leaveScreen(navigate?: () => void): void;
+}
+
+/** Asks before a changed form is left by any means, Android's back button too. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const isLeaving = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isLeaving.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  return {
+    dialogProps: {
+      isVisible: blockedAction !== undefined,
+      onCancel: () => setBlockedAction(undefined),
+      onConfirm() {
+        setBlockedAction(undefined);
+        if (blockedAction) {
+          navigation.dispatch(blockedAction);
+        }
+      },
+    },
+    leaveScreen(navigate = navigation.goBack) {
+      // The user may have left while the save was in progress.
+      if (navigation.isFocused()) {
+        isLeaving.current = true;
+        navigate();
+      }
+    },
+  };
+}

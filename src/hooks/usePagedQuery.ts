@@ -1,0 +1,34 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { PagedQueryOptions } from '../services/cache/pagedQuery';
+import type { LoadState } from '../types/loadState';
+
+export interface PagedQuery<Item> extends LoadState {
+  items: Item[];
+}
+
+export function usePagedQuery<Item>(
+  options: PagedQueryOptions<Item> & { enabled?: boolean },
+): PagedQuery<Item> {
+  const query = useInfiniteQuery(options);
+  const { data, error, refetch, isFetchingNextPage } = query;
+  const items = useMemo(
+    () => data?.pages.flatMap(page => page.items) ?? [],
+    [data],
+  );
+
+  function loadMore(): void {
+    if (query.hasNextPage && !isFetchingNextPage) {
+      query.fetchNextPage();
+    }
+  }
+
+  return {
+    items,
+    hasData: data !== undefined,
+    error,
+    reload: refetch,
+    loadMore,
+    isLoadingMore: isFetchingNextPage,
+  };
+}

@@ -1,0 +1,47 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import SideMenu from '../../components/SideMenu';
+import { listScreens } from '../../config/screens';
+import { useSession } from '../../hooks/useSession';
+import { OpenMenuContext, useSideMenu } from '../../hooks/useSideMenu';
+import { useSyncTriggers } from '../../hooks/useSyncTriggers';
+import type { RouteParams } from '../../types/navigation';
+import ScreenErrorScreen from './ScreenErrorScreen';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={ScreenErrorScreen}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+export default function AppNavigator(): ReactElement {
+  const { user } = useSession();
+  const navigation = useNavigationContainerRef<RouteParams>();
+  const { openMenu, menuProps } = useSideMenu(navigation);
+  useSyncTriggers();
+
+  return (
+    <OpenMenuContext value={openMenu}>
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={renderScreenLayout}
+        >
+          {listScreens(user.role).map(({ name, getComponent }) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <SideMenu {...menuProps} />
+    </OpenMenuContext>
+  );
+}

@@ -1,0 +1,20 @@
+import { QueryClient } from '@tanstack/react-query';
+import { MINUTE_MS, SECOND_MS } from '@wardtally/domain';
+
+/** Spread into the options of a query that must not be stored in SQLite. */
+export const MEMORY_ONLY = { meta: { persist: false }, gcTime: 5 * MINUTE_MS };
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 2 * SECOND_MS,
+        gcTime: Infinity,
+        retry: false,
+        // NetInfo can be wrong, so a request is attempted even when offline.
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+      },
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  getEditableRange,
+  padByWindow,
+  type DateRange,
+  type HourEntry,
+} from '@wardtally/domain';
+import type { Api } from '../api';
+import { fetchAllPages } from '../cache/pagedQuery';
+import { getDeviceDate } from '../deviceTime';
+
+export const HOURS_QUERY_KEY = ['hours'];
+export const ENTRIES_QUERY_KEY = ['hours', 'entries'];
+export const VIOLATIONS_QUERY_KEY = ['hours', 'violations'];
+
+/** Returns the dates whose violations an edit made on `today` can affect. */
+export function getRecentRange(today: string): DateRange {
+  return padByWindow(getEditableRange(today));
+}
+
+export function fetchRecentEntries(api: Api): Promise<HourEntry[]> {
+  const { from } = getRecentRange(getDeviceDate());
+  return fetchAllPages(({ cursor }) => api.hours.listEntries({ from, cursor }));
+}
+
+export function upsertCachedEntry(
+  queryClient: QueryClient,
+  entry: HourEntry,
+): void {
+  queryClient.setQueryData<HourEntry[]>(ENTRIES_QUERY_KEY, entries => {
+    // The response to a repeated request can be older than the cached entry.
+    const cachedEntry = entries?.find(({ id }) => id === entry.id);
+    if (!entries || (cachedEntry && cachedEntry.version > entry.version)) {
+      return entries;
+    }
+    return [...entries.filter(other => other !== cachedEntry), entry];
+  });
+}
+
+export function removeCachedEntry(
+  queryClient: QueryClient,
+  entry: HourEntry,
+): void {
+  queryClient.setQueryData<HourEntry[]>(ENTRIES_QUERY_KEY, entries =>
+    entries?.filter(({ id }) => id !== entry.id),
+  );
+}
