@@ -1,0 +1,52 @@
+// Checks that every dependency with native code is linked on both platforms.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+
+function runAutolinking(command, platform) {
+  const args = [
+    'expo-modules-autolinking',
+    command,
+    '--platform',
+    platform,
+    '--json',
+  ];
+  return JSON.parse(execFileSync('npx', args, { encoding: 'utf8' }));
+}
+
+function listLinkedPackages(platform) {
+  const { dependencies } = runAutolinking('react-native-config', platform);
+  const { modules } = runAutolinking(
+    'resolve',
+    platform === 'ios' ? 'apple' : platform,
+  );
+  return [
+    ...Object.keys(dependencies),
+    ...modules.map(module => module.packageName),
+  ];
+}
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+for (const platform of ['android', 'ios']) {
+  const nativePackages = Object.keys(dependencies).filter(name =>
+    existsSync(`node_modules/${name}/${platform}`),
+  );
+  const linkedPackages = listLinkedPackages(platform);
+  const unlinkedPackages = nativePackages.filter(
+    name => !linkedPackages.includes(name),
+  );
+
+  assert.ok(
+    nativePackages.length > 0,
+    `No native packages found for ${platform}`,
+  );
+  assert.deepEqual(
+    unlinkedPackages,
+    [],
+    `Not autolinked on ${platform}: ${unlinkedPackages}`,
+  );
+  console.log(
+    `${platform}: ${nativePackages.length} native packages are autolinked`,
+  );
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from 'expo-crypto';
+import { getServerUrl } from '../../src/config/server';
+import { createHttpApiClient } from '../../src/services/api';
+import type { AppServices } from '../../src/services/appServices';
+import { createNetInfoConnectivity } from '../../src/services/device/native/netInfoConnectivity';
+import { openSqliteDatabase } from '../../src/services/device/native/openSqliteDatabase';
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { localStorageTokenStore } from './localStorageTokenStore';
+
+export function createBrowserServices(): AppServices {
+  return {
+    apiClient: createHttpApiClient(getServerUrl()),
+    connectivity: createNetInfoConnectivity(),
+    tokenStore: localStorageTokenStore,
+    openDatabase: openSqliteDatabase,
+    createId: randomUUID,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

@@ -1,0 +1,27 @@
+import { SAMPLE_PEOPLE } from '../../dev/sampleData/people';
+import { InMemoryDirectory } from '../../dev/server/InMemoryDirectory';
+import { TEST_DOMAIN } from './addresses';
+
+/** Derives "Ada Moss" from ada.moss+1234@e2e.example.org. */
+export function deriveFullName(email) {
+  return email
+    .split(/[+@]/)[0]
+    .split('.')
+    .map(word => word[0].toUpperCase() + word.slice(1))
+    .join(' ');
+}
+
+/** The sample people, and anyone in TEST_DOMAIN, so tests can create users. */
+export class TestDirectory extends InMemoryDirectory {
+  constructor() {
+    super();
+    SAMPLE_PEOPLE.forEach(person => this.addAccount(person));
+  }
+
+  findByEmail(email) {
+    if (email.endsWith(`@${TEST_DOMAIN}`)) {
+      this.addAccount({ email, fullName: deriveFullName(email) });
+    }
+    return super.findByEmail(email);
+  }
+}
