@@ -1,8 +1,9 @@
 import type { ApiError, User } from '@wardtally/domain';
 import type { Api, ApiClient } from '../../src/services/api';
 import type { TokenProvider } from '../../src/services/api/types';
+import { completeApi } from './completeApi';
 import { FakeAuth, getFakeUser } from './FakeAuth';
-import { createFakeCatalog } from './fakeData';
+import { createFakeCatalog, FAKE_USERS } from './fakeData';
 import { FakeHours } from './FakeHours';
 import { FakeNetwork } from './FakeNetwork';
 import type { FakeConnection } from './types';
@@ -21,11 +22,16 @@ export class FakeServer implements ApiClient {
   createApi(tokens: TokenProvider): Api {
     const connection = this.createConnection(tokens);
     return {
-      session: {
+      session: completeApi<Api['session']>({
         signOut: () => connection.handleRequest(() => ({ ok: true })),
-      },
+      }),
       catalog: {
         getCatalog: () => connection.handleRequest(() => this.catalog),
+        listMembers: () =>
+          connection.handleRequest(() => ({
+            items: FAKE_USERS,
+            nextCursor: null,
+          })),
       },
       hours: this.hours.createApi(connection),
     };

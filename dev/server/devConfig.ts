@@ -3,7 +3,7 @@ import {
   serverConfigSchema,
   type ServerConfig,
 } from '../../server/src/config';
-import { DATABASE_URL, SMTP_PORT } from '../settings';
+import { API_PORT, DATABASE_URL, SMTP_PORT } from '../settings';
 
 /** Completes `environment` with defaults that are fit for development only. */
 export function createDevConfig(
@@ -12,6 +12,7 @@ export function createDevConfig(
   return parseConfig(serverConfigSchema, {
     DATABASE_URL,
     SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
+    PUBLIC_URL: `http://localhost:${environment.PORT || API_PORT}`,
     MAIL_FROM: 'wardtally@example.org',
     APP_SECRET: 'development-only-7f3c9a1e5b8d2046-not-secret',
     ...environment,

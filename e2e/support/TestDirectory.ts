@@ -19,9 +19,18 @@ export class TestDirectory extends InMemoryDirectory {
   }
 
   findByEmail(email) {
+    this.addTestAccount(email);
+    return super.findByEmail(email);
+  }
+
+  findById(directoryId) {
+    this.addTestAccount(directoryId);
+    return super.findById(directoryId);
+  }
+
+  private addTestAccount(email) {
     if (email.endsWith(`@${TEST_DOMAIN}`)) {
       this.addAccount({ email, fullName: deriveFullName(email) });
     }
-    return super.findByEmail(email);
   }
 }

@@ -14,6 +14,8 @@ import { CONFIG, type ServerConfig } from './config';
 import { createPool, Database } from './db/database';
 import { WriteService } from './http/write.service';
 import { LOGGER } from './logger';
+import { MailWorker } from './mail/mail.worker';
+import { SignedLinksService } from './pages/signed-links.service';
 
 export interface ServerDependencies {
   config: ServerConfig;
@@ -39,6 +41,8 @@ export class CoreModule implements OnApplicationShutdown {
       { provide: Mailer, useValue: dependencies.mailer },
       { provide: Pool, useValue: pool },
       { provide: Database, useValue: new Database(pool) },
+      MailWorker,
+      SignedLinksService,
       WriteService,
     ];
     return { module: CoreModule, providers, exports: providers };

@@ -25,6 +25,11 @@ export async function createServer(
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
   });
+  adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
+    // Keeps personal data out of the HTTP caches of phones and proxies.
+    reply.header('Cache-Control', 'no-store');
+    done();
+  });
   adapter.getInstance().addHook('preValidation', limitBodyDepth);
   adapter.getInstance().addHook('onResponse', logResponse);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -98,6 +99,23 @@ class TestServer {
       .createSession(user);
     const api = createApiClient(this.app, accessToken);
     return Object.assign(user, { accessToken, refreshToken, api });
+  }
+
+  /** Waits until the mail queue is empty, then returns all mail to `user`. */
+  async receiveMail(user) {
+    const countQueuedJobs = async () => {
+      const { rows } = await sql`select id from graphile_worker.jobs`.execute(
+        this.database,
+      );
+      const jobIds = rows.map(({ id }) => id);
+      // Skips the backoff of jobs that have failed.
+      await sql`select graphile_worker.reschedule_jobs(${jobIds}, run_at := now())`.execute(
+        this.database,
+      );
+      return jobIds.length;
+    };
+    await expect.poll(countQueuedJobs, { timeout: 30_000 }).toBe(0);
+    return this.mailbox.listMessages(user.email);
   }
 
   listAuditEvents(recordId) {

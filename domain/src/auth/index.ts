@@ -1,3 +1,4 @@
 export * from './errors';
+export * from './people';
 export * from './schemas';
 export * from './sessionExpiry';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { personSchema } from '../auth';
 import { idSchema } from '../common';
 
 export const departmentSchema = z.object({
@@ -17,9 +18,6 @@ export const locationSchema = z.object({
   retired: z.boolean(),
 });
 export type Location = z.infer<typeof locationSchema>;
-
-export const personSchema = z.object({ id: idSchema, fullName: z.string() });
-export type Person = z.infer<typeof personSchema>;
 
 export const catalogSchema = z.object({
   departments: z.array(departmentSchema),

@@ -1,5 +1,7 @@
+import { runMigrations } from 'graphile-worker';
 import { Migrator } from 'kysely';
 import { createPool, Database } from './database';
+import { silentJobLogger } from './jobs';
 import { migrations } from './migrations';
 
 /** Safe to run from several instances at once: the Migrator takes a lock. */
@@ -16,6 +18,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
         cause: error,
       });
     }
+    await runMigrations({ pgPool: pool, logger: silentJobLogger });
   } finally {
     await pool.end();
   }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../db/database';
 import { lockUsers } from '../db/locks';
+import { insertMailJobs, type UserMail } from '../mail/mail-queue';
 import {
   buildAuditEvent,
   insertAuditEvents,
@@ -21,6 +22,8 @@ export interface WriteContext {
 export interface Write {
   transaction: Queryable;
   recordChange<Row extends object>(change: AuditedChange<Row>): void;
+  /** The mail is sent after the commit, and retried if that fails. */
+  enqueueMail(mail: UserMail): void;
 }
 
 @Injectable()
@@ -29,8 +32,8 @@ export class WriteService {
 
   /**
    * The write path of every feature. Runs `operation` in one transaction,
-   * under the acting user's lock, and commits its audit events and idempotency
-   * record with it. A repeated request gets the stored response instead.
+   * under the acting user's lock, and commits its audit events, mail and
+   * idempotency record with it. A repeated request gets the stored response.
    */
   runWrite<Response extends object>(
     context: WriteContext,
@@ -51,12 +54,15 @@ export class WriteService {
       }
 
       const auditEvents: AuditEvent[] = [];
+      const mails: UserMail[] = [];
       const response = await operation({
         transaction,
         recordChange: change => auditEvents.push(buildAuditEvent(change)),
+        enqueueMail: mail => mails.push(mail),
       });
 
       await insertAuditEvents(transaction, auditEvents, context);
+      await insertMailJobs(transaction, mails);
       if (idempotency) {
         await storeResponse(transaction, user.id, idempotency, response, now);
       }

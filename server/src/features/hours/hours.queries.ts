@@ -1,9 +1,4 @@
-import {
-  createDuplicateIdError,
-  createNotFoundError,
-  type DateRange,
-  type HourEntry,
-} from '@wardtally/domain';
+import type { DateRange, HourEntry } from '@wardtally/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { matchAnyId } from '../../db/columns';
 import type { Queryable } from '../../db/database';
@@ -62,23 +57,6 @@ export async function listEntriesById(
     return [];
   }
   return selectEntries(database, userId).where(matchAnyId('id', ids)).execute();
-}
-
-export async function assertEntryIdUnused(
-  database: Queryable,
-  userId: string,
-  id: string,
-): Promise<void> {
-  const existing = await database
-    .selectFrom('hour_entries')
-    .select('userId')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (existing) {
-    throw existing.userId === userId
-      ? createDuplicateIdError('entry')
-      : createNotFoundError('entry');
-  }
 }
 
 export async function insertEntry(

@@ -22,6 +22,7 @@ import {
 } from '@wardtally/domain';
 import { z } from 'zod';
 import { Database } from '../../db/database';
+import { assertIdUnused } from '../../db/new-ids';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import type { RequestContext } from '../../http/request-context';
 import { WriteService } from '../../http/write.service';
@@ -29,7 +30,7 @@ import { toLocalDateTime } from '../../time-zones';
 import { getLocation } from '../catalog/catalog.queries';
 import { saveHourChanges } from './hour-changes';
 import { loadHourRuleContext } from './hour-rule-context';
-import { assertEntryIdUnused, listEntriesAfter } from './hours.queries';
+import { listEntriesAfter } from './hours.queries';
 
 const PAGE_SIZE = 200;
 const sortKeySchema = z.tuple([dateSchema, instantSchema, idSchema]);
@@ -66,7 +67,13 @@ export class HoursService {
     return this.writes.runWrite(context, async write => {
       const { transaction } = write;
       await getLocation(transaction, context.user.programId, input.locationId);
-      await assertEntryIdUnused(transaction, context.user.id, input.id);
+      await assertIdUnused(transaction, {
+        table: 'hour_entries',
+        id: input.id,
+        ownerColumn: 'userId',
+        ownerId: context.user.id,
+        recordLabel: 'entry',
+      });
       const rules = await loadHourRuleContext(transaction, context, []);
       const after = createHourEntry(input, rules);
       await saveHourChanges(write, context.user.id, 'create', [{ after }]);
