@@ -4,6 +4,10 @@ import { FAKE_PASSCODE } from '../../dev/fakeApi/fakeData';
 import { FakeServer } from '../../dev/fakeApi/FakeServer';
 import { SessionManager } from '../../src/services/session/SessionManager';
 import TestDateTimePicker from './TestDateTimePicker';
+import { createTestScanServices } from './testScanServices';
+import { createTestNotificationServices } from './testNotificationServices';
+import { createTestFileServices } from './testFileServices';
+import { createTestPasskeyServices } from './testPasskeyServices';
 
 const sqlJs = initSqlJs();
 
@@ -48,6 +52,10 @@ export class TestDevice {
           return () => this.connectivityListeners.delete(listener);
         },
       },
+      ...createTestScanServices(),
+      ...createTestNotificationServices(),
+      ...createTestFileServices(),
+      ...createTestPasskeyServices(),
       ...extraServices,
     };
   }

@@ -6,6 +6,11 @@ import { FakeAuth, getFakeUser } from './FakeAuth';
 import { createFakeCatalog, FAKE_USERS } from './fakeData';
 import { FakeHours } from './FakeHours';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeProcedures } from './FakeProcedures';
+import { FakeEvaluations } from './FakeEvaluations';
+import { FakeObservations } from './FakeObservations';
+import { FakeConferences } from './FakeConferences';
+import { FakeSchedules } from './FakeSchedules';
 import type { FakeConnection } from './types';
 
 /** An in-memory API for the app's tests. Its rules come from the domain. */
@@ -14,6 +19,11 @@ export class FakeServer implements ApiClient {
   readonly auth = new FakeAuth(this.network);
   readonly catalog = createFakeCatalog();
   readonly hours = new FakeHours();
+  readonly procedures = new FakeProcedures();
+  readonly evaluations = new FakeEvaluations();
+  readonly observations = new FakeObservations();
+  readonly conferences = new FakeConferences();
+  readonly schedules = new FakeSchedules();
   /** Each write takes the first of these errors, if there is one, and throws it. */
   readonly writeErrors: ApiError[] = [];
 
@@ -34,6 +44,11 @@ export class FakeServer implements ApiClient {
           })),
       },
       hours: this.hours.createApi(connection),
+      procedures: this.procedures.createApi(connection),
+      evaluations: this.evaluations.createApi(connection),
+      observations: this.observations.createApi(connection),
+      conferences: this.conferences.createApi(connection),
+      schedules: this.schedules.createApi(connection),
     };
   }
 

@@ -1,5 +1,8 @@
 import type { Catalog, User } from '@wardtally/domain';
 import { SAMPLE_PEOPLE } from '../sampleData/people';
+import { createFakeProcedureCatalog } from './fakeProcedureCatalog';
+import { createFakeEvaluationCatalog } from './fakeEvaluationCatalog';
+import { createFakeObservationCatalog } from './fakeObservationCatalog';
 
 export const FAKE_PASSCODE = '12345678';
 
@@ -41,5 +44,8 @@ export function createFakeCatalog(): Catalog {
     faculty: FAKE_USERS.filter(user => user.role === 'faculty').map(
       ({ id, fullName }) => ({ id, fullName }),
     ),
+    ...createFakeProcedureCatalog(locations),
+    ...createFakeEvaluationCatalog(),
+    ...createFakeObservationCatalog(),
   };
 }

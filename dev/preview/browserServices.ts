@@ -6,6 +6,10 @@ import { createNetInfoConnectivity } from '../../src/services/device/native/netI
 import { openSqliteDatabase } from '../../src/services/device/native/openSqliteDatabase';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { localStorageTokenStore } from './localStorageTokenStore';
+import { browserScanServices } from './browserScanServices';
+import { browserNotificationServices } from './browserNotificationServices';
+import { browserFileServices } from './browserFileServices';
+import { browserPasskeyServices } from './browserPasskeyServices';
 
 export function createBrowserServices(): AppServices {
   return {
@@ -15,5 +19,9 @@ export function createBrowserServices(): AppServices {
     openDatabase: openSqliteDatabase,
     createId: randomUUID,
     DateTimePicker: BrowserDateTimePicker,
+    ...browserScanServices,
+    ...browserNotificationServices,
+    ...browserFileServices,
+    ...browserPasskeyServices,
   };
 }

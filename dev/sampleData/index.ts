@@ -5,6 +5,11 @@ import type { SampleContext } from './context';
 import { insertSampleHours } from './hours';
 import { SAMPLE_PEOPLE } from './people';
 import { MEDICINE_PROGRAM, SURGERY_PROGRAM } from './programs';
+import { insertSampleProcedures } from './procedures';
+import { insertSampleEvaluations } from './evaluations';
+import { insertSampleObservations } from './observations';
+import { insertSampleConferences } from './conferences';
+import { insertSampleSchedules } from './schedules';
 
 async function insertAccounts(
   database: Queryable,
@@ -35,5 +40,10 @@ export function loadSampleData(database: Queryable, now: Date): Promise<void> {
     }
     const context = await insertAccounts(transaction, now);
     await insertSampleHours(context);
+    await insertSampleProcedures(context);
+    await insertSampleEvaluations(context);
+    await insertSampleObservations(context);
+    await insertSampleConferences(context);
+    await insertSampleSchedules(context);
   });
 }

@@ -5,6 +5,12 @@ import { AuthModule } from './features/auth/auth.module';
 import { CatalogModule } from './features/catalog/catalog.module';
 import { HealthModule } from './features/health/health.module';
 import { HoursModule } from './features/hours/hours.module';
+import { ProceduresModule } from './features/procedures/procedures.module';
+import { EvaluationsModule } from './features/evaluations/evaluations.module';
+import { ObservationsModule } from './features/observations/observations.module';
+import { ConferencesModule } from './features/conferences/conferences.module';
+import { SchedulesModule } from './features/schedules/schedules.module';
+import { MembersModule } from './features/members/members.module';
 import { ViolationsModule } from './features/violations/violations.module';
 import { AccessGuard } from './http/access.guard';
 
@@ -14,6 +20,12 @@ import { AccessGuard } from './http/access.guard';
     CatalogModule,
     HealthModule,
     HoursModule,
+    ProceduresModule,
+    EvaluationsModule,
+    ObservationsModule,
+    ConferencesModule,
+    SchedulesModule,
+    MembersModule,
     ViolationsModule,
   ],
   providers: [{ provide: APP_GUARD, useClass: AccessGuard }],

@@ -1,5 +1,9 @@
 import type { PendingCounts } from '../types/screenDefinition';
 import { useHoursPendingCounts } from './hours/useHoursPendingCounts';
+import { useProcedurePendingCounts } from './procedures/useProcedurePendingCounts';
+import { useEvaluationPendingCounts } from './evaluations/useEvaluationPendingCounts';
+import { useObservationPendingCounts } from './observations/useObservationPendingCounts';
+import { useConferencePendingCounts } from './conferences/useConferencePendingCounts';
 import { useCatalog } from './useCatalog';
 
 /**
@@ -8,5 +12,11 @@ import { useCatalog } from './useCatalog';
  */
 export function usePendingCounts(): PendingCounts {
   useCatalog();
-  return { ...useHoursPendingCounts() };
+  return {
+    ...useHoursPendingCounts(),
+    ...useProcedurePendingCounts(),
+    ...useEvaluationPendingCounts(),
+    ...useObservationPendingCounts(),
+    ...useConferencePendingCounts(),
+  };
 }

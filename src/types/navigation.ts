@@ -1,11 +1,22 @@
 import type { HoursRoutes } from './hours';
+import type { ProceduresRoutes } from './procedures';
+import type { EvaluationsRoutes } from './evaluations';
+import type { ObservationsRoutes } from './observations';
+import type { ConferencesRoutes } from './conferences';
+import type { SchedulesRoutes } from './schedules';
 
 type CoreRoutes = {
   Home: undefined;
   Settings: undefined;
 };
 
-export type RouteParams = CoreRoutes & HoursRoutes;
+export type RouteParams = CoreRoutes &
+  HoursRoutes &
+  ProceduresRoutes &
+  EvaluationsRoutes &
+  ObservationsRoutes &
+  ConferencesRoutes &
+  SchedulesRoutes;
 
 export type ScreenName = keyof RouteParams;
 

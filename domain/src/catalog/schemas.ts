@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { personSchema } from '../auth';
 import { idSchema } from '../common';
+import { procedureCatalogSchema } from '../procedures';
+import { evaluationCatalogSchema } from '../evaluations';
+import { observationCatalogSchema } from '../observations';
 
 export const departmentSchema = z.object({
   id: idSchema,
@@ -23,5 +26,8 @@ export const catalogSchema = z.object({
   departments: z.array(departmentSchema),
   locations: z.array(locationSchema),
   faculty: z.array(personSchema),
+  ...procedureCatalogSchema.shape,
+  ...evaluationCatalogSchema.shape,
+  ...observationCatalogSchema.shape,
 });
 export type Catalog = z.infer<typeof catalogSchema>;

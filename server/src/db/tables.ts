@@ -2,6 +2,11 @@ import type { Generated } from 'kysely';
 import type { AuthTables } from '../features/auth/auth.tables';
 import type { CatalogTables } from '../features/catalog/catalog.tables';
 import type { HoursTables } from '../features/hours/hours.tables';
+import type { ProceduresTables } from '../features/procedures/procedures.tables';
+import type { EvaluationsTables } from '../features/evaluations/evaluations.tables';
+import type { ObservationsTables } from '../features/observations/observations.tables';
+import type { ConferencesTables } from '../features/conferences/conferences.tables';
+import type { SchedulesTables } from '../features/schedules/schedules.tables';
 import type { ViolationsTables } from '../features/violations/violations.tables';
 import type { JsonColumn } from './columns';
 
@@ -32,4 +37,9 @@ export interface Tables
     AuthTables,
     CatalogTables,
     HoursTables,
+    ProceduresTables,
+    EvaluationsTables,
+    ObservationsTables,
+    ConferencesTables,
+    SchedulesTables,
     ViolationsTables {}

@@ -5,10 +5,27 @@ import type { NamedLink, ScreenDefinition } from '../../types/screenDefinition';
 import { ACCOUNT_SCREENS } from './account';
 import { HOME_SCREEN } from './home';
 import { HOURS_SCREENS } from './hours';
+import {
+  PROCEDURE_SCREENS,
+  CONFIRMATION_SCREENS,
+  TARGET_SCREENS,
+} from './procedures';
+import { EVALUATION_SCREENS } from './evaluations';
+import { OBSERVATION_SCREENS } from './observations';
+import { CONFERENCE_SCREENS } from './conferences';
+import { SCHEDULE_SCREENS } from './schedules';
 
+/** In the order of the tiles and menu rows. */
 const SCREENS: ScreenDefinition[] = [
   HOME_SCREEN,
   ...HOURS_SCREENS,
+  ...PROCEDURE_SCREENS,
+  ...EVALUATION_SCREENS,
+  ...CONFIRMATION_SCREENS,
+  ...OBSERVATION_SCREENS,
+  ...CONFERENCE_SCREENS,
+  ...TARGET_SCREENS,
+  ...SCHEDULE_SCREENS,
   ...ACCOUNT_SCREENS,
 ];
 

@@ -7,6 +7,8 @@ import ScrollBody from '../../components/ScrollBody';
 import { useSession } from '../../hooks/useSession';
 import { ROLE_LABELS } from '../../types/roles';
 import PendingItemsSection from './PendingItemsSection';
+import NotificationsSection from './NotificationsSection';
+import SecuritySection from './SecuritySection';
 import SignOutSection from './SignOutSection';
 
 export default function SettingsScreen(): ReactElement {
@@ -25,6 +27,8 @@ export default function SettingsScreen(): ReactElement {
           <DetailRow label="Home department" value={user.homeDepartmentName} />
         </Card>
         <PendingItemsSection />
+        <NotificationsSection />
+        <SecuritySection />
         <SignOutSection />
       </ScrollBody>
     </Screen>

@@ -7,6 +7,11 @@ import {
 import { createCatalogApi, type CatalogApi } from './catalogApi';
 import { createHoursApi, type HoursApi } from './hoursApi';
 import { HttpClient } from './HttpClient';
+import { createProceduresApi, type ProceduresApi } from './proceduresApi';
+import { createEvaluationsApi, type EvaluationsApi } from './evaluationsApi';
+import { createObservationsApi, type ObservationsApi } from './observationsApi';
+import { createConferencesApi, type ConferencesApi } from './conferencesApi';
+import { createSchedulesApi, type SchedulesApi } from './schedulesApi';
 import type { TokenProvider } from './types';
 
 /** The calls of one signed-in user. They reject with ApiError or NetworkError. */
@@ -14,6 +19,11 @@ export interface Api {
   session: SessionApi;
   catalog: CatalogApi;
   hours: HoursApi;
+  procedures: ProceduresApi;
+  evaluations: EvaluationsApi;
+  observations: ObservationsApi;
+  conferences: ConferencesApi;
+  schedules: SchedulesApi;
 }
 
 export interface ApiClient {
@@ -31,6 +41,11 @@ export function createHttpApiClient(serverUrl: string): ApiClient {
         session: createSessionApi(http),
         catalog: createCatalogApi(http),
         hours: createHoursApi(http),
+        procedures: createProceduresApi(http),
+        evaluations: createEvaluationsApi(http),
+        observations: createObservationsApi(http),
+        conferences: createConferencesApi(http),
+        schedules: createSchedulesApi(http),
       };
     },
   };

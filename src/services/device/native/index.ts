@@ -6,6 +6,10 @@ import { keychainTokenStore } from './keychainTokenStore';
 import NativeDateTimePicker from './NativeDateTimePicker';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { openSqliteDatabase } from './openSqliteDatabase';
+import { nativeScanServices } from './nativeScanServices';
+import { nativeNotificationServices } from './nativeNotificationServices';
+import { nativeFileServices } from './nativeFileServices';
+import { nativePasskeyServices } from './nativePasskeyServices';
 
 export function createNativeServices(): AppServices {
   return {
@@ -15,5 +19,9 @@ export function createNativeServices(): AppServices {
     openDatabase: openSqliteDatabase,
     createId: randomUUID,
     DateTimePicker: NativeDateTimePicker,
+    ...nativeScanServices,
+    ...nativeNotificationServices,
+    ...nativeFileServices,
+    ...nativePasskeyServices,
   };
 }

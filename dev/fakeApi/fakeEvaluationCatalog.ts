@@ -1,0 +1,5 @@
+import type { EvaluationCatalog } from '@wardtally/domain';
+
+export function createFakeEvaluationCatalog(): EvaluationCatalog {
+  return {};
+}

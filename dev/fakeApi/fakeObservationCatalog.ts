@@ -1,0 +1,5 @@
+import type { ObservationCatalog } from '@wardtally/domain';
+
+export function createFakeObservationCatalog(): ObservationCatalog {
+  return {};
+}

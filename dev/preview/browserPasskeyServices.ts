@@ -1,0 +1,3 @@
+import type { PasskeyServices } from '../../src/services/device/passkeyServices';
+
+export const browserPasskeyServices: PasskeyServices = {};

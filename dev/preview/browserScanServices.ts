@@ -1,0 +1,3 @@
+import type { ScanServices } from '../../src/services/device/scanServices';
+
+export const browserScanServices: ScanServices = {};

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+
+export const observationCatalogSchema = z.object({});
+export type ObservationCatalog = z.infer<typeof observationCatalogSchema>;

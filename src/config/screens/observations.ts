@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../types/screenDefinition';
+
+export const OBSERVATION_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,5 @@
+import type { PendingCounts } from '../../types/screenDefinition';
+
+export function useObservationPendingCounts(): PendingCounts {
+  return {};
+}

@@ -1,0 +1,3 @@
+export default function SecuritySection(): null {
+  return null;
+}

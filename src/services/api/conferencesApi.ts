@@ -1,0 +1,7 @@
+import type { HttpClient } from './HttpClient';
+
+export interface ConferencesApi {}
+
+export function createConferencesApi(_http: HttpClient): ConferencesApi {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { OutboxKind } from '../outbox/types';
+
+export const CONFERENCE_OUTBOX_KINDS: OutboxKind[] = [];

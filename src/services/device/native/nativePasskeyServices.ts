@@ -1,0 +1,3 @@
+import type { PasskeyServices } from '../passkeyServices';
+
+export const nativePasskeyServices: PasskeyServices = {};

@@ -1,0 +1,3 @@
+import type { ScanServices } from '../scanServices';
+
+export const nativeScanServices: ScanServices = {};

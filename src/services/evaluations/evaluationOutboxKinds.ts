@@ -1,0 +1,3 @@
+import type { OutboxKind } from '../outbox/types';
+
+export const EVALUATION_OUTBOX_KINDS: OutboxKind[] = [];

@@ -1,0 +1,3 @@
+import type { OutboxKind } from '../outbox/types';
+
+export const OBSERVATION_OUTBOX_KINDS: OutboxKind[] = [];
