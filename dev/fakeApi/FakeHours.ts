@@ -1,4 +1,5 @@
 import {
+  applyLeaveChange,
   approveHourEntries,
   assertHourEntryDeletable,
   createHourEntry,
@@ -7,10 +8,12 @@ import {
   getVisibleRange,
   HOUR_STATUS_ACTIONS,
   isDateInRange,
+  isSameViolation,
   SECOND_MS,
   updateHourEntry,
   type HourEntry,
   type HourRuleContext,
+  type ViolationExplanation,
   type ViolationRecord,
 } from '@wardtally/domain';
 import type { HoursApi } from '../../src/services/api/hoursApi';
@@ -21,6 +24,9 @@ import type { FakeConnection } from './types';
 
 export class FakeHours {
   private readonly entriesById = new Map<string, HourEntry>();
+  private readonly leaveDatesByUserId = new Map<string, string[]>();
+  /** Newest first. */
+  private readonly explanations: ViolationExplanation[] = [];
 
   saveEntry(entry: HourEntry): HourEntry {
     this.entriesById.set(entry.id, entry);
@@ -98,6 +104,24 @@ export class FakeHours {
           result.approved.forEach(entry => this.saveEntry(entry));
           return result;
         }),
+      listLeaveDates: () =>
+        handleRequest(({ id }) => ({
+          items: this.leaveDatesByUserId.get(id) ?? [],
+          nextCursor: null,
+        })),
+      changeLeave: (change, metadata) =>
+        handleRequest(({ id }) => {
+          this.leaveDatesByUserId.set(
+            id,
+            applyLeaveChange(this.leaveDatesByUserId.get(id) ?? [], change),
+          );
+          return change;
+        }, metadata),
+      saveExplanation: (explanation, metadata) =>
+        handleRequest(() => {
+          this.explanations.unshift(explanation);
+          return explanation;
+        }, metadata),
     };
   }
 
@@ -118,6 +142,9 @@ export class FakeHours {
       ...violation,
       id: violation.entryIds[0],
       userId,
+      explanation:
+        this.explanations.find(key => isSameViolation(key, violation))?.text ||
+        null,
       entries: entries.filter(entry => violation.entryIds.includes(entry.id)),
     }));
   }

@@ -10,6 +10,7 @@ import { EvaluationsModule } from './features/evaluations/evaluations.module';
 import { ObservationsModule } from './features/observations/observations.module';
 import { ConferencesModule } from './features/conferences/conferences.module';
 import { SchedulesModule } from './features/schedules/schedules.module';
+import { LeaveModule } from './features/leave/leave.module';
 import { MembersModule } from './features/members/members.module';
 import { ViolationsModule } from './features/violations/violations.module';
 import { AccessGuard } from './http/access.guard';
@@ -25,6 +26,7 @@ import { AccessGuard } from './http/access.guard';
     ObservationsModule,
     ConferencesModule,
     SchedulesModule,
+    LeaveModule,
     MembersModule,
     ViolationsModule,
   ],

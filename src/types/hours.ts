@@ -2,6 +2,7 @@ import type {
   HourEntry,
   HourStatus,
   HourType,
+  Violation,
   ViolationKey,
 } from '@wardtally/domain';
 import type { StatusDisplay } from './display';
@@ -12,6 +13,9 @@ export type HoursRoutes = {
   HourEntry: { entryId: string } | { date: string };
   Violations: undefined;
   ViolationDetail: ViolationKey;
+  ViolationExplanation: ViolationKey;
+  Outlook: undefined;
+  Leave: undefined;
 };
 
 /** An entry as the trainee last left it, including changes not yet synced. */
@@ -24,6 +28,9 @@ export interface HourDay {
   date: string;
   rows: HourRow[];
   hasViolation: boolean;
+  isLeave: boolean;
+  /** The violations that would end on this day if the schedule were worked. */
+  upcomingViolations: Violation[];
 }
 
 export const HOUR_STATUS_DISPLAY: Record<HourStatus, StatusDisplay> = {

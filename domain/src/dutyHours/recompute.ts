@@ -16,7 +16,7 @@ export function padByWindow(range: DateRange): DateRange {
 }
 
 export function isViolationInRange(
-  violation: Violation,
+  violation: Pick<Violation, 'periodStart' | 'periodEnd'>,
   range: DateRange,
 ): boolean {
   return violation.periodStart <= range.to && violation.periodEnd >= range.from;
@@ -35,17 +35,22 @@ export function findViolationsInRange(
   );
 }
 
+export function listIdentifyingEntryIds({
+  rule,
+  entryIds,
+}: ViolationKey): string[] {
+  // An entry can border two short rests; the entry after the gap is unique.
+  return rule === 'rest_8' ? entryIds.slice(1) : entryIds;
+}
+
 /** Identifies a violation across recomputations that changed its entries. */
 export function isSameViolation(
   first: ViolationKey,
   second: ViolationKey,
 ): boolean {
-  if (first.rule !== second.rule) {
-    return false;
-  }
-  // An entry can border two short rests; the entry after the gap is unique.
-  if (first.rule === 'rest_8') {
-    return first.entryIds[1] === second.entryIds[1];
-  }
-  return first.entryIds.some(id => second.entryIds.includes(id));
+  const secondIds = listIdentifyingEntryIds(second);
+  return (
+    first.rule === second.rule &&
+    listIdentifyingEntryIds(first).some(id => secondIds.includes(id))
+  );
 }

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createPageSchema, dateSchema, idSchema } from '../common';
+import {
+  createPageSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+} from '../common';
 import { hourEntrySchema, type HourEntry } from '../hours';
 
 /** The fields of an hour entry that the duty-hour rules read. */
@@ -30,7 +35,27 @@ export const violationRecordSchema = violationSchema.extend({
   id: idSchema,
   userId: idSchema,
   entries: z.array(hourEntrySchema),
+  explanation: z.string().nullable(),
 });
 export type ViolationRecord = z.infer<typeof violationRecordSchema>;
 
 export const violationPageSchema = createPageSchema(violationRecordSchema);
+
+export const violationExplanationSchema = z.object({
+  rule: dutyRuleSchema,
+  entryIds: z.array(idSchema).min(1).max(10_000),
+  text: createTextSchema(2000).describe('Empty to remove the explanation.'),
+});
+export type ViolationExplanation = z.infer<typeof violationExplanationSchema>;
+
+export const cautionSchema = violationSchema.extend({
+  rule: z.enum([
+    'full_days_off',
+    'rest_14_after_24',
+    'long_shift_count',
+    'weekly_80_without_leave',
+    'day_off_without_leave',
+  ]),
+});
+export type Caution = z.infer<typeof cautionSchema>;
+export type CautionRule = Caution['rule'];

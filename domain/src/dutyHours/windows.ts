@@ -1,8 +1,10 @@
-import { addDays, isDateInRange, type DateRange } from '../common';
+import { addDays, isDateInRange, listDates, type DateRange } from '../common';
 import { getDurationMs, isCounted } from '../hours';
-import { WINDOW_DAYS, WINDOW_WEEKS } from './limits';
+import { WINDOW_DAYS } from './limits';
 import { roundToQuarterHours } from './measure';
 import type { DutyEntry } from './schemas';
+
+const MIN_DAYS_WITHOUT_LEAVE = 14;
 
 /** A date with at least one counted entry. */
 export interface WorkDay {
@@ -44,11 +46,15 @@ export function groupWorkDays(countedEntries: readonly DutyEntry[]): WorkDay[] {
   return workDays;
 }
 
-function calculateTotals(workDays: readonly WorkDay[]): WindowTotals {
+function calculateTotals(
+  workDays: readonly WorkDay[],
+  dayCount = WINDOW_DAYS,
+): WindowTotals {
   const durationMs = workDays.reduce((total, day) => total + day.durationMs, 0);
   return {
-    meanWeeklyHours: roundToQuarterHours(durationMs) / WINDOW_WEEKS,
-    daysOff: WINDOW_DAYS - workDays.length,
+    meanWeeklyHours: (roundToQuarterHours(durationMs) * 7) / dayCount,
+    // Scaled to 28 days, so that one limit applies when leave is left out.
+    daysOff: ((dayCount - workDays.length) * WINDOW_DAYS) / dayCount,
   };
 }
 
@@ -82,4 +88,36 @@ export function getWindowTotals(
     entry => isCounted(entry) && isDateInRange(entry.date, range),
   );
   return calculateTotals(groupWorkDays(countedEntries));
+}
+
+/** Lists the windows that contain leave, with their totals over the other days. */
+export function listLeaveWindows(
+  workDays: readonly WorkDay[],
+  leaveDates: readonly string[],
+): DutyWindow[] {
+  const workedDates = workDays.map(day => day.date);
+  const unworkedLeaveDates = leaveDates.filter(
+    date => !workedDates.includes(date),
+  );
+  const firstDates = new Set(
+    unworkedLeaveDates.flatMap(date => listDates(getWindowRange(date))),
+  );
+
+  return [...firstDates].sort().flatMap(from => {
+    const to = addDays(from, WINDOW_DAYS - 1);
+    const leaveCount = unworkedLeaveDates.filter(date =>
+      isDateInRange(date, { from, to }),
+    ).length;
+    const dayCount = WINDOW_DAYS - leaveCount;
+    if (dayCount < MIN_DAYS_WITHOUT_LEAVE) {
+      return [];
+    }
+    const startIndex = workedDates.filter(date => date < from).length;
+    const endIndex = workedDates.filter(date => date <= to).length;
+    return {
+      startIndex,
+      endIndex,
+      ...calculateTotals(workDays.slice(startIndex, endIndex), dayCount),
+    };
+  });
 }

@@ -7,6 +7,7 @@ import type { EvaluationsTables } from '../features/evaluations/evaluations.tabl
 import type { ObservationsTables } from '../features/observations/observations.tables';
 import type { ConferencesTables } from '../features/conferences/conferences.tables';
 import type { SchedulesTables } from '../features/schedules/schedules.tables';
+import type { LeaveTables } from '../features/leave/leave.tables';
 import type { ViolationsTables } from '../features/violations/violations.tables';
 import type { JsonColumn } from './columns';
 
@@ -42,4 +43,5 @@ export interface Tables
     ObservationsTables,
     ConferencesTables,
     SchedulesTables,
+    LeaveTables,
     ViolationsTables {}

@@ -1,4 +1,5 @@
 import {
+  explainViolation,
   isAwaitingApproval,
   isDateEditable,
   type Catalog,
@@ -13,6 +14,8 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Column from '../Column';
 import Icon from '../Icon';
+import Notice from '../Notice';
+import StatusPill from '../StatusPill';
 import Touchable from '../Touchable';
 import HourEntryRow from './HourEntryRow';
 
@@ -44,7 +47,8 @@ export default function HourDayCard({
       <AppText variant="rowTitle" style={styles.title}>
         {title}
       </AppText>
-      {rows.length === 0 && (
+      {day.isLeave && <StatusPill tone="planned" label="Leave" />}
+      {rows.length === 0 && !day.isLeave && (
         <AppText variant="caption">
           {isEditable ? 'No hours' : 'Not scheduled'}
         </AppText>
@@ -101,6 +105,12 @@ export default function HourDayCard({
             />
           );
         })}
+        {day.upcomingViolations.length > 0 && (
+          <Notice
+            tone="pending"
+            message={`As scheduled, this would break a rule. ${day.upcomingViolations.map(explainViolation).join(' ')}`}
+          />
+        )}
       </Column>
     </Card>
   );

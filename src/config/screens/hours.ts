@@ -31,4 +31,21 @@ export const HOURS_SCREENS: ScreenDefinition[] = [
     getComponent: () =>
       require('../../screens/violations/ViolationDetailScreen').default,
   },
+  {
+    name: 'ViolationExplanation',
+    roles: ['gme'],
+    getComponent: () =>
+      require('../../screens/violations/ExplanationScreen').default,
+  },
+  {
+    name: 'Outlook',
+    roles: ['gme'],
+    getComponent: () => require('../../screens/hours/OutlookScreen').default,
+    link: { label: 'Looking ahead', icon: 'chart-bar', group: 'work' },
+  },
+  {
+    name: 'Leave',
+    roles: ['gme'],
+    getComponent: () => require('../../screens/hours/LeaveScreen').default,
+  },
 ];

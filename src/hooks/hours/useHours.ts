@@ -1,14 +1,21 @@
-import type {
-  Catalog,
-  HourEntry,
-  Violation,
-  ViolationRecord,
+import {
+  applyLeaveChange,
+  findCautions,
+  getWindowRange,
+  isViolationInRange,
+  type Catalog,
+  type Caution,
+  type HourEntry,
+  type Violation,
+  type ViolationRecord,
 } from '@wardtally/domain';
 import { useMemo } from 'react';
 import { buildPagedQuery } from '../../services/cache/pagedQuery';
+import { changeLeaveKind } from '../../services/hours/dutyOutboxKinds';
 import {
   ENTRIES_QUERY_KEY,
   fetchRecentEntries,
+  LEAVE_QUERY_KEY,
   VIOLATIONS_QUERY_KEY,
 } from '../../services/hours/hourQueries';
 import {
@@ -16,6 +23,7 @@ import {
   projectEntries,
 } from '../../services/hours/overlayEntries';
 import { projectViolations } from '../../services/hours/overlayViolations';
+import { isItemOfKind, listApplicableItems } from '../../services/outbox/items';
 import type { HourRow } from '../../types/hours';
 import type { LoadState } from '../../types/loadState';
 import { combineLoadStates, useApiQuery } from '../useApiQuery';
@@ -34,6 +42,7 @@ export interface HoursData {
   rows: HourRow[];
   violations: Violation[];
   storedViolations: ViolationRecord[];
+  leaveDates: string[];
 }
 
 export function useHours(): HoursData {
@@ -51,6 +60,22 @@ export function useHours(): HoursData {
     ...buildPagedQuery(VIOLATIONS_QUERY_KEY, api.hours.listViolations),
     enabled,
   });
+  const leaveQuery = useApiQuery({
+    queryKey: LEAVE_QUERY_KEY,
+    queryFn: async () => (await api.hours.listLeaveDates()).items,
+    enabled,
+  });
+
+  const leaveDates = useMemo(
+    () =>
+      listApplicableItems(items)
+        .filter(item => isItemOfKind(item, changeLeaveKind))
+        .reduce(
+          (dates, item) => applyLeaveChange(dates, item.payload),
+          leaveQuery.data ?? [],
+        ),
+    [items, leaveQuery.data],
+  );
 
   const cachedEntries = entriesQuery.data;
   const storedViolations = violationsQuery.items;
@@ -65,9 +90,30 @@ export function useHours(): HoursData {
 
   return {
     ...overlay,
-    loadState: combineLoadStates(entriesQuery, violationsQuery, catalog),
+    loadState: combineLoadStates(
+      entriesQuery,
+      violationsQuery,
+      leaveQuery,
+      catalog,
+    ),
     today,
     catalog: catalog.data,
     storedViolations,
+    leaveDates,
   };
+}
+
+/** Returns the cautions that touch the last 28 days. */
+export function useRecentCautions({
+  entries,
+  leaveDates,
+  today,
+}: HoursData): Caution[] {
+  return useMemo(
+    () =>
+      findCautions(entries, leaveDates).filter(caution =>
+        isViolationInRange(caution, getWindowRange(today)),
+      ),
+    [entries, leaveDates, today],
+  );
 }

@@ -1,4 +1,5 @@
 import {
+  findUpcomingViolations,
   formatCount,
   getVisibleRange,
   isApprovalExpiring,
@@ -28,7 +29,14 @@ export interface HoursList extends HoursData {
 }
 
 /** Newest first. A date outside the range is listed while it has unsynced input. */
-function listDays({ rows, violations, today }: HoursData): HourDay[] {
+function listDays({
+  entries,
+  rows,
+  violations,
+  leaveDates,
+  today,
+}: HoursData): HourDay[] {
+  const upcomingViolations = findUpcomingViolations(entries, today);
   const violatingIds = new Set(
     violations.flatMap(violation => violation.entryIds),
   );
@@ -48,6 +56,10 @@ function listDays({ rows, violations, today }: HoursData): HourDay[] {
         date,
         rows: dayRows,
         hasViolation: dayRows.some(row => violatingIds.has(row.entry.id)),
+        isLeave: leaveDates.includes(date),
+        upcomingViolations: upcomingViolations.filter(
+          violation => violation.periodEnd === date,
+        ),
       };
     });
 }

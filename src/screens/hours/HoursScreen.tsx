@@ -14,6 +14,7 @@ import ScheduledReviewSheet from '../../components/hours/ScheduledReviewSheet';
 import ListBody from '../../components/ListBody';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
+import { useRecentCautions } from '../../hooks/hours/useHours';
 import { useHoursList } from '../../hooks/hours/useHoursList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -22,6 +23,7 @@ export default function HoursScreen(): ReactElement {
   const navigation = useAppNavigation();
   const hours = useHoursList();
   const { today, catalog, batches, approveBatch } = hours;
+  const cautions = useRecentCautions(hours);
   const reviewSheet = useDisclosure();
   const hasPending = batches.pending.length > 0;
   const hasScheduled = batches.scheduled.length > 0;
@@ -54,7 +56,9 @@ export default function HoursScreen(): ReactElement {
             <HoursSummaryCard
               totals={getWindowTotals(hours.entries, today)}
               violationCount={recentViolations.length}
-              onPress={openViolations}
+              cautionCount={cautions.length}
+              onOpenOutlook={() => navigation.navigate('Outlook')}
+              onOpenViolations={openViolations}
             />
             <ExpiryNotice
               entries={hours.expiringEntries}

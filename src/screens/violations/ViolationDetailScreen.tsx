@@ -12,11 +12,18 @@ import { useViolationDetail } from '../../hooks/hours/useViolationDetail';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { formatRelativeDate } from '../../services/format';
 import type { HourRow } from '../../types/hours';
+import ExplanationSection from './ExplanationSection';
 
 export default function ViolationDetailScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { violation, violationRows, loadState, catalog, today } =
-    useViolationDetail(useRouteParams<'ViolationDetail'>());
+  const {
+    violation,
+    violationRows,
+    storedViolations,
+    loadState,
+    catalog,
+    today,
+  } = useViolationDetail(useRouteParams<'ViolationDetail'>());
 
   function renderRow(row: HourRow): ReactElement {
     const { id, date } = row.entry;
@@ -50,6 +57,10 @@ export default function ViolationDetailScreen(): ReactElement {
           violation && (
             <>
               <ViolationCard violation={violation} />
+              <ExplanationSection
+                violation={violation}
+                storedViolations={storedViolations}
+              />
               <Section title="Entries involved" />
             </>
           )

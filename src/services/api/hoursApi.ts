@@ -2,6 +2,9 @@ import {
   batchApprovalResultSchema,
   hourEntryPageSchema,
   hourEntrySchema,
+  leaveChangeSchema,
+  leaveDatePageSchema,
+  violationExplanationSchema,
   violationPageSchema,
   type BatchApprovalResult,
   type BatchStatus,
@@ -9,10 +12,12 @@ import {
   type HourEntryQuery,
   type HourFields,
   type HourStatusAction,
+  type LeaveChange,
   type NewHourEntry,
   type Page,
   type PageQuery,
   type RecordVersion,
+  type ViolationExplanation,
   type ViolationRecord,
 } from '@wardtally/domain';
 import type { HttpClient } from './HttpClient';
@@ -41,6 +46,15 @@ export interface HoursApi {
     status: BatchStatus,
     metadata: WriteMetadata,
   ): Promise<BatchApprovalResult>;
+  listLeaveDates(): Promise<Page<string>>;
+  changeLeave(
+    change: LeaveChange,
+    metadata: WriteMetadata,
+  ): Promise<LeaveChange>;
+  saveExplanation(
+    explanation: ViolationExplanation,
+    metadata: WriteMetadata,
+  ): Promise<ViolationExplanation>;
 }
 
 const BATCH_PATHS: Record<BatchStatus, string> = {
@@ -81,5 +95,19 @@ export function createHoursApi(http: HttpClient): HoursApi {
         body: { entries },
         metadata,
       }),
+    listLeaveDates: () =>
+      http.sendRequest('GET', '/leave-days', leaveDatePageSchema),
+    changeLeave: (body, metadata) =>
+      http.sendRequest('PUT', '/leave-days', leaveChangeSchema, {
+        body,
+        metadata,
+      }),
+    saveExplanation: (body, metadata) =>
+      http.sendRequest(
+        'PUT',
+        '/violations/explanation',
+        violationExplanationSchema,
+        { body, metadata },
+      ),
   };
 }

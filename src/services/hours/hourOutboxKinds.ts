@@ -12,6 +12,7 @@ import { getLocationName } from '../catalog';
 import { formatShortDate, formatTimeRange } from '../format';
 import { buildRequest } from '../outbox/items';
 import type { OutboxKind } from '../outbox/types';
+import { changeLeaveKind, saveExplanationKind } from './dutyOutboxKinds';
 import {
   HOURS_QUERY_KEY,
   removeCachedEntry,
@@ -136,4 +137,6 @@ export const HOUR_OUTBOX_KINDS: OutboxKind[] = [
   deleteEntryKind,
   changeStatusKind,
   approveBatchKind,
+  changeLeaveKind,
+  saveExplanationKind,
 ];

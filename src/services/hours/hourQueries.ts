@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import {
+  addDays,
   getEditableRange,
   padByWindow,
   type DateRange,
@@ -12,6 +13,10 @@ import { getDeviceDate } from '../deviceTime';
 export const HOURS_QUERY_KEY = ['hours'];
 export const ENTRIES_QUERY_KEY = ['hours', 'entries'];
 export const VIOLATIONS_QUERY_KEY = ['hours', 'violations'];
+export const LEAVE_QUERY_KEY = ['hours', 'leave'];
+
+/** The weeks of the chart; they include the recent range. */
+export const CACHED_WEEK_COUNT = 8;
 
 /** Returns the dates whose violations an edit made on `today` can affect. */
 export function getRecentRange(today: string): DateRange {
@@ -19,7 +24,7 @@ export function getRecentRange(today: string): DateRange {
 }
 
 export function fetchRecentEntries(api: Api): Promise<HourEntry[]> {
-  const { from } = getRecentRange(getDeviceDate());
+  const from = addDays(getDeviceDate(), 1 - 7 * CACHED_WEEK_COUNT);
   return fetchAllPages(({ cursor }) => api.hours.listEntries({ from, cursor }));
 }
 

@@ -3,7 +3,6 @@ import { PROCEDURE_OUTBOX_KINDS } from '../procedures/procedureOutboxKinds';
 import { EVALUATION_OUTBOX_KINDS } from '../evaluations/evaluationOutboxKinds';
 import { OBSERVATION_OUTBOX_KINDS } from '../observations/observationOutboxKinds';
 import { CONFERENCE_OUTBOX_KINDS } from '../conferences/conferenceOutboxKinds';
-import { SCHEDULE_OUTBOX_KINDS } from '../schedules/scheduleOutboxKinds';
 import type { OutboxKind } from './types';
 
 const OUTBOX_KINDS: OutboxKind[] = [
@@ -12,7 +11,6 @@ const OUTBOX_KINDS: OutboxKind[] = [
   ...EVALUATION_OUTBOX_KINDS,
   ...OBSERVATION_OUTBOX_KINDS,
   ...CONFERENCE_OUTBOX_KINDS,
-  ...SCHEDULE_OUTBOX_KINDS,
 ];
 
 export function getOutboxKind(name: string): OutboxKind {

@@ -7,6 +7,7 @@ import * as observations from './0005-observations';
 import * as conferences from './0006-conferences';
 import * as schedules from './0007-schedules';
 import * as passkeys from './0008-passkeys';
+import * as leaveAndExplanations from './0009-leave-and-explanations';
 
 /** Applied in key order. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '0006-conferences': conferences,
   '0007-schedules': schedules,
   '0008-passkeys': passkeys,
+  '0009-leave-and-explanations': leaveAndExplanations,
 };

@@ -15,6 +15,12 @@ import { listEntriesById, listEntriesInRange } from './hours.queries';
 // An entry lasts up to 28 h, and time zones differ by up to 26 h.
 const OVERLAP_MARGIN_DAYS = 3;
 
+/** Returns the device's date that a write of hours is validated against. */
+export function getSavedDate(context: RequestContext): string {
+  const effectiveTime = getEffectiveTime(context, MAX_HOURS_QUEUE_AGE_MS);
+  return toLocalDateTime(effectiveTime, context.timeZone).date;
+}
+
 /** Loads the entries in `entryIds` and all that an edit could overlap. */
 export async function loadHourRuleContext(
   transaction: Queryable,
@@ -22,8 +28,7 @@ export async function loadHourRuleContext(
   entryIds: readonly string[],
 ): Promise<HourRuleContext> {
   const { user, now, timeZone } = context;
-  const effectiveTime = getEffectiveTime(context, MAX_HOURS_QUEUE_AGE_MS);
-  const today = toLocalDateTime(effectiveTime, timeZone).date;
+  const today = getSavedDate(context);
   const visibleRange = getVisibleRange(today);
 
   const nearbyEntries = await listEntriesInRange(transaction, user.id, {

@@ -1,9 +1,11 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Body, Controller, Get, Put, Query } from '@nestjs/common';
 import {
   pageQuerySchema,
+  violationExplanationSchema,
   violationPageSchema,
   type Page,
   type PageQuery,
+  type ViolationExplanation,
   type ViolationRecord,
 } from '@wardtally/domain';
 import { Roles } from '../../http/access';
@@ -23,5 +25,14 @@ export class ViolationsController {
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<ViolationRecord>> {
     return this.violations.listViolations(context.user.id, query);
+  }
+
+  @Put('explanation')
+  @Responds(200, violationExplanationSchema)
+  saveExplanation(
+    @Context() context: RequestContext,
+    @Body({ schema: violationExplanationSchema }) body: ViolationExplanation,
+  ): Promise<ViolationExplanation> {
+    return this.violations.saveExplanation(context, body);
   }
 }

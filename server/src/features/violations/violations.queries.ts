@@ -38,6 +38,19 @@ export function listViolationsInRange(
     .execute();
 }
 
+export function listViolationsWithEntries(
+  database: Queryable,
+  userId: string,
+  entryIds: string[],
+): Promise<StoredViolation[]> {
+  return database
+    .selectFrom('violations')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(eb => eb('entryIds', '&&', eb.val(entryIds)))
+    .execute();
+}
+
 export async function replaceViolations(
   database: Queryable,
   removedIds: readonly string[],

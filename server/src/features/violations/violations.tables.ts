@@ -1,4 +1,4 @@
-import type { Violation } from '@wardtally/domain';
+import type { DutyRule, Violation } from '@wardtally/domain';
 
 export interface StoredViolation extends Violation {
   id: string;
@@ -7,4 +7,5 @@ export interface StoredViolation extends Violation {
 
 export interface ViolationsTables {
   violations: StoredViolation;
+  violation_explanations: { entryId: string; rule: DutyRule; text: string };
 }

@@ -1,0 +1,3 @@
+export interface LeaveTables {
+  leave_days: { userId: string; date: string };
+}

@@ -1,3 +1,0 @@
-import type { OutboxKind } from '../outbox/types';
-
-export const SCHEDULE_OUTBOX_KINDS: OutboxKind[] = [];
