@@ -1,4 +1,10 @@
-import { addDays, isDateInRange, listDates, type DateRange } from '../common';
+import {
+  addDays,
+  DAY_MS,
+  isDateInRange,
+  listDates,
+  type DateRange,
+} from '../common';
 import { getDurationMs, isCounted } from '../hours';
 import { WINDOW_DAYS } from './limits';
 import { roundToQuarterHours } from './measure';
@@ -63,10 +69,13 @@ function calculateTotals(
  * are a subset of one of these, so it cannot add a violation.
  */
 export function listWindows(workDays: readonly WorkDay[]): DutyWindow[] {
+  const dayNumbers = workDays.map(day => Date.parse(day.date) / DAY_MS);
   let endIndex = 0;
-  return workDays.map((firstDay, startIndex) => {
-    const lastDate = addDays(firstDay.date, WINDOW_DAYS - 1);
-    while (endIndex < workDays.length && workDays[endIndex].date <= lastDate) {
+  return dayNumbers.map((firstDayNumber, startIndex) => {
+    while (
+      endIndex < dayNumbers.length &&
+      dayNumbers[endIndex] < firstDayNumber + WINDOW_DAYS
+    ) {
       endIndex += 1;
     }
     const totals = calculateTotals(workDays.slice(startIndex, endIndex));

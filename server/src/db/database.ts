@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import { Pool } from 'pg';
 import type { Tables } from './tables';
+import { createTypeParsers } from './type-parsers';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -11,18 +12,6 @@ export class Database extends Kysely<Tables> {
   constructor(pool: Pool) {
     super({ dialect: new PostgresDialect({ pool }) });
   }
-}
-
-/** Rows are read in the API's formats, so that they need no mapping. */
-function createTypeParsers(): TypeOverrides {
-  const parsers = new TypeOverrides();
-  parsers.setTypeParser(types.builtins.DATE, value => value);
-  parsers.setTypeParser(types.builtins.TIMESTAMPTZ, value =>
-    new Date(value).toISOString(),
-  );
-  parsers.setTypeParser(types.builtins.INT8, Number);
-  parsers.setTypeParser(types.builtins.NUMERIC, Number);
-  return parsers;
 }
 
 /**

@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import type { Queryable } from '../db/database';
+import { sql, type RawBuilder } from 'kysely';
 
 export interface AuditedChange<Row extends object> {
   /** `<record type>.<verb>`, for example `hour_entry.approve`. */
@@ -36,20 +35,16 @@ export function buildAuditEvent<Row extends object>({
   };
 }
 
-/** Sends the events as one parameter, so their number is not limited. */
-export async function insertAuditEvents(
-  transaction: Queryable,
+/** Takes the events as one parameter, so their number is not limited. */
+export function buildAuditInsert(
   events: readonly AuditEvent[],
   { user, savedAt, now }: { user: { id: string }; savedAt: Date; now: Date },
-): Promise<void> {
-  if (events.length === 0) {
-    return;
-  }
-  await sql`
+): RawBuilder<unknown> {
+  return sql`
     insert into audit_events
       ("actorId", "savedAt", "receivedAt", action, "recordId", "ownerId", before, after)
     select ${user.id}, ${savedAt.toISOString()}, ${now.toISOString()}, event.*
     from jsonb_to_recordset(${JSON.stringify(events)})
       as event (action text, "recordId" uuid, "ownerId" uuid, before jsonb, after jsonb)
-  `.execute(transaction);
+  `;
 }

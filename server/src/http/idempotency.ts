@@ -1,4 +1,5 @@
 import { ApiError } from '@wardtally/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { Queryable } from '../db/database';
 import type { IdempotentRequest } from './request-context';
 
@@ -24,20 +25,14 @@ export async function findStoredResponse(
 }
 
 /** Keys never expire: a late repeat must not recreate a deleted record. */
-export async function storeResponse(
-  transaction: Queryable,
+export function buildResponseInsert(
   userId: string,
-  request: IdempotentRequest,
+  { key, requestHash }: IdempotentRequest,
   response: object,
   now: Date,
-): Promise<void> {
-  await transaction
-    .insertInto('idempotency_keys')
-    .values({
-      userId,
-      ...request,
-      response: JSON.stringify(response),
-      createdAt: now.toISOString(),
-    })
-    .execute();
+): RawBuilder<unknown> {
+  return sql`
+    insert into idempotency_keys ("userId", key, "requestHash", response, "createdAt")
+    values (${userId}, ${key}, ${requestHash}, ${JSON.stringify(response)}, ${now.toISOString()})
+  `;
 }

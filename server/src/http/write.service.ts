@@ -1,14 +1,15 @@
 import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
 import { Database, type Queryable } from '../db/database';
 import { lockUsers } from '../db/locks';
 import { insertMailJobs, type UserMail } from '../mail/mail-queue';
 import {
   buildAuditEvent,
-  insertAuditEvents,
+  buildAuditInsert,
   type AuditedChange,
   type AuditEvent,
 } from './audit';
-import { findStoredResponse, storeResponse } from './idempotency';
+import { buildResponseInsert, findStoredResponse } from './idempotency';
 import type { IdempotentRequest } from './request-context';
 
 /** A RequestContext satisfies this; so can a write made without a session. */
@@ -61,11 +62,13 @@ export class WriteService {
         enqueueMail: mail => mails.push(mail),
       });
 
-      await insertAuditEvents(transaction, auditEvents, context);
       await insertMailJobs(transaction, mails);
-      if (idempotency) {
-        await storeResponse(transaction, user.id, idempotency, response, now);
-      }
+      const auditInsert = buildAuditInsert(auditEvents, context);
+      // One statement, because round trips dominate the cost of a write.
+      const statement = idempotency
+        ? sql`with audit as (${auditInsert}) ${buildResponseInsert(user.id, idempotency, response, now)}`
+        : auditInsert;
+      await statement.execute(transaction);
       return response;
     });
   }

@@ -2,6 +2,7 @@ import { getDateBounds, type HourEntry } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
 import type { Write } from '../../http/write.service';
 import { recomputeViolations } from '../violations/recompute-violations';
+import type { LoadedRuleContext } from './hour-rule-context';
 import { deleteEntry, insertEntry, updateEntry } from './hours.queries';
 
 export const HOUR_AUDIT_FIELDS = [
@@ -34,7 +35,7 @@ function persistChange(
 /** Stores and audits one trainee's changes, then recomputes their violations. */
 export async function saveHourChanges(
   write: Write,
-  userId: string,
+  { userId, entries, loadedFrom }: LoadedRuleContext,
   verb: string,
   changes: readonly HourChange[],
 ): Promise<void> {
@@ -54,12 +55,20 @@ export async function saveHourChanges(
       ...change,
     });
   }
-  const changedDates = effectiveChanges
-    .flatMap(({ before, after }) => [before?.date, after?.date])
-    .filter(date => date !== undefined);
+
+  const oldEntries = effectiveChanges.flatMap(({ before }) => before ?? []);
+  const newEntries = effectiveChanges.flatMap(({ after }) => after ?? []);
+  const changedDates = [...oldEntries, ...newEntries].map(entry => entry.date);
   await recomputeViolations(
     write.transaction,
     userId,
     getDateBounds(changedDates),
+    {
+      from: loadedFrom,
+      entries: [
+        ...entries.filter(entry => !oldEntries.includes(entry)),
+        ...newEntries,
+      ],
+    },
   );
 }

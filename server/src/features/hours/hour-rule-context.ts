@@ -1,7 +1,8 @@
 import {
-  addDays,
+  getEditableRange,
   getVisibleRange,
   MAX_HOURS_QUEUE_AGE_MS,
+  padByWindow,
   type HourRuleContext,
 } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
@@ -10,10 +11,12 @@ import {
   type RequestContext,
 } from '../../http/request-context';
 import { toLocalDateTime } from '../../time-zones';
-import { listEntriesById, listEntriesInRange } from './hours.queries';
+import { listEntriesById, listVisibleEntriesFrom } from './hours.queries';
 
-// An entry lasts up to 28 h, and time zones differ by up to 26 h.
-const OVERLAP_MARGIN_DAYS = 3;
+export interface LoadedRuleContext extends HourRuleContext {
+  /** `entries` includes every counted entry from this date on. */
+  loadedFrom: string;
+}
 
 /** Returns the device's date that a write of hours is validated against. */
 export function getSavedDate(context: RequestContext): string {
@@ -21,22 +24,28 @@ export function getSavedDate(context: RequestContext): string {
   return toLocalDateTime(effectiveTime, context.timeZone).date;
 }
 
-/** Loads the entries in `entryIds` and all that an edit could overlap. */
+/**
+ * Loads the entries in `entryIds`, and enough others both to validate any edit
+ * and to recompute the violations after it.
+ */
 export async function loadHourRuleContext(
   transaction: Queryable,
   context: RequestContext,
   entryIds: readonly string[],
-): Promise<HourRuleContext> {
+): Promise<LoadedRuleContext> {
   const { user, now, timeZone } = context;
   const today = getSavedDate(context);
-  const visibleRange = getVisibleRange(today);
+  const lastVisibleDate = getVisibleRange(today).to;
+  const loadedFrom = padByWindow(padByWindow(getEditableRange(today))).from;
 
-  const nearbyEntries = await listEntriesInRange(transaction, user.id, {
-    from: addDays(visibleRange.from, -OVERLAP_MARGIN_DAYS),
-    to: addDays(today, OVERLAP_MARGIN_DAYS),
-  });
+  const recentEntries = await listVisibleEntriesFrom(
+    transaction,
+    user.id,
+    loadedFrom,
+    lastVisibleDate,
+  );
   const missingIds = entryIds.filter(
-    id => !nearbyEntries.some(entry => entry.id === id),
+    id => !recentEntries.some(entry => entry.id === id),
   );
   const otherEntries = await listEntriesById(transaction, user.id, missingIds);
 
@@ -44,10 +53,12 @@ export async function loadHourRuleContext(
     userId: user.id,
     now: now.toISOString(),
     today,
+    loadedFrom,
     // An error message must not disclose a shift beyond the visible range.
-    entries: [...nearbyEntries, ...otherEntries].filter(
-      entry => entry.status !== 'scheduled' || entry.date <= visibleRange.to,
-    ),
+    entries: [
+      ...otherEntries.filter(entry => entry.date <= lastVisibleDate),
+      ...recentEntries,
+    ],
     toLocal: instant => toLocalDateTime(instant, timeZone),
   };
 }

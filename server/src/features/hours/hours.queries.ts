@@ -2,6 +2,7 @@ import type { DateRange, HourEntry } from '@wardtally/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { matchAnyId } from '../../db/columns';
 import type { Queryable } from '../../db/database';
+import { assertIdUnused } from '../../db/new-ids';
 import type { Tables } from '../../db/tables';
 
 interface EntryPageRequest extends DateRange {
@@ -48,6 +49,21 @@ export function listEntriesInRange(
     .execute();
 }
 
+/** Omits only the shifts that are scheduled after `lastVisibleDate`. */
+export function listVisibleEntriesFrom(
+  database: Queryable,
+  userId: string,
+  from: string,
+  lastVisibleDate: string,
+): Promise<HourEntry[]> {
+  return selectEntries(database, userId)
+    .where('date', '>=', from)
+    .where(eb =>
+      eb('status', '!=', 'scheduled').or('date', '<=', lastVisibleDate),
+    )
+    .execute();
+}
+
 export async function listEntriesById(
   database: Queryable,
   userId: string,
@@ -63,7 +79,21 @@ export async function insertEntry(
   database: Queryable,
   entry: HourEntry,
 ): Promise<void> {
-  await database.insertInto('hour_entries').values(entry).execute();
+  const { numInsertedOrUpdatedRows } = await database
+    .insertInto('hour_entries')
+    .values(entry)
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  // Checked only on a conflict, which saves a query in the common case.
+  if (numInsertedOrUpdatedRows === 0n) {
+    await assertIdUnused(database, {
+      table: 'hour_entries',
+      id: entry.id,
+      ownerColumn: 'userId',
+      ownerId: entry.userId,
+      recordLabel: 'entry',
+    });
+  }
 }
 
 export async function updateEntry(

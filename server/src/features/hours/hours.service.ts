@@ -22,7 +22,6 @@ import {
 } from '@wardtally/domain';
 import { z } from 'zod';
 import { Database } from '../../db/database';
-import { assertIdUnused } from '../../db/new-ids';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import type { RequestContext } from '../../http/request-context';
 import { WriteService } from '../../http/write.service';
@@ -67,16 +66,9 @@ export class HoursService {
     return this.writes.runWrite(context, async write => {
       const { transaction } = write;
       await getLocation(transaction, context.user.programId, input.locationId);
-      await assertIdUnused(transaction, {
-        table: 'hour_entries',
-        id: input.id,
-        ownerColumn: 'userId',
-        ownerId: context.user.id,
-        recordLabel: 'entry',
-      });
       const rules = await loadHourRuleContext(transaction, context, []);
       const after = createHourEntry(input, rules);
-      await saveHourChanges(write, context.user.id, 'create', [{ after }]);
+      await saveHourChanges(write, rules, 'create', [{ after }]);
       return after;
     });
   }
@@ -92,9 +84,7 @@ export class HoursService {
       const rules = await loadHourRuleContext(transaction, context, [id]);
       const before = getHourEntry(id, rules);
       const after = updateHourEntry(before, update, rules);
-      await saveHourChanges(write, context.user.id, 'update', [
-        { before, after },
-      ]);
+      await saveHourChanges(write, rules, 'update', [{ before, after }]);
       return after;
     });
   }
@@ -107,7 +97,7 @@ export class HoursService {
       const rules = await loadHourRuleContext(write.transaction, context, [id]);
       const before = getHourEntry(id, rules);
       assertHourEntryDeletable(before, version, rules);
-      await saveHourChanges(write, context.user.id, 'delete', [{ before }]);
+      await saveHourChanges(write, rules, 'delete', [{ before }]);
       return before;
     });
   }
@@ -121,9 +111,7 @@ export class HoursService {
       const rules = await loadHourRuleContext(write.transaction, context, [id]);
       const before = getHourEntry(id, rules);
       const after = HOUR_STATUS_ACTIONS[action].command(before, version, rules);
-      await saveHourChanges(write, context.user.id, action, [
-        { before, after },
-      ]);
+      await saveHourChanges(write, rules, action, [{ before, after }]);
       return after;
     });
   }
@@ -141,7 +129,7 @@ export class HoursService {
         before: getHourEntry(after.id, rules),
         after,
       }));
-      await saveHourChanges(write, context.user.id, 'approve', changes);
+      await saveHourChanges(write, rules, 'approve', changes);
       return result;
     });
   }

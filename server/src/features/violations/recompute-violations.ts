@@ -6,12 +6,19 @@ import {
   isSameViolation,
   padByWindow,
   type DateRange,
+  type DutyEntry,
   type Violation,
 } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
 import { listEntriesInRange } from '../hours/hours.queries';
 import { listViolationsInRange, replaceViolations } from './violations.queries';
 import type { StoredViolation } from './violations.tables';
+
+/** Every counted entry of the user from the date `from` on. */
+interface PreloadedEntries {
+  from: string;
+  entries: readonly DutyEntry[];
+}
 
 /** Widens `range` until no stored violation crosses either of its ends. */
 async function loadAffectedViolations(
@@ -65,6 +72,7 @@ export async function recomputeViolations(
   transaction: Queryable,
   userId: string,
   changedRange: DateRange,
+  preloaded?: PreloadedEntries,
 ): Promise<void> {
   const { range, stored } = await loadAffectedViolations(
     transaction,
@@ -72,11 +80,11 @@ export async function recomputeViolations(
     padByWindow(changedRange),
   );
   // The padding completes any shift that starts before `range`.
-  const entries = await listEntriesInRange(
-    transaction,
-    userId,
-    padByWindow(range),
-  );
+  const entryRange = padByWindow(range);
+  const entries =
+    preloaded && preloaded.from <= entryRange.from
+      ? preloaded.entries
+      : await listEntriesInRange(transaction, userId, entryRange);
   const current = assignIds(
     findViolationsInRange(entries, range),
     stored,
