@@ -9,8 +9,17 @@ export class InMemoryDirectory extends Directory {
   isAvailable = true;
 
   /** Like insertUser, uses the initial email address as the directory id. */
-  addAccount({ email, fullName }: Omit<DirectoryAccount, 'directoryId'>): void {
-    this.accountsById.set(email, { directoryId: email, email, fullName });
+  addAccount({
+    email,
+    fullName,
+    mobileNumber,
+  }: Omit<DirectoryAccount, 'directoryId'>): void {
+    this.accountsById.set(email, {
+      directoryId: email,
+      email,
+      fullName,
+      mobileNumber,
+    });
   }
 
   async findByEmail(email: string): Promise<DirectoryAccount | undefined> {

@@ -5,6 +5,9 @@ import {
 } from '../../server/src/config';
 import { API_PORT, DATABASE_URL, SMTP_PORT } from '../settings';
 
+/** With this setting, text messages arrive in the development mailbox. */
+export const SMS_GATEWAY_ADDRESS = '{number}@sms.example.org';
+
 /** Completes `environment` with defaults that are fit for development only. */
 export function createDevConfig(
   environment: Record<string, string | undefined>,

@@ -1,14 +1,20 @@
 import { exitWithError } from '../exitWithError';
-import { SAMPLE_PEOPLE } from '../sampleData/people';
-import { createDevConfig } from './devConfig';
-import { InMemoryDirectory } from './InMemoryDirectory';
+import { PREVIEW_PORT } from '../settings';
+import { createDevConfig, SMS_GATEWAY_ADDRESS } from './devConfig';
+import { SampleDirectory } from './SampleDirectory';
 import { startDevServer } from './startDevServer';
 
 async function startWithSampleDirectory(): Promise<void> {
-  const directory = new InMemoryDirectory();
-  SAMPLE_PEOPLE.forEach(person => directory.addAccount(person));
-  const config = createDevConfig({ LOG_LEVEL: 'warn', ...process.env });
-  await startDevServer(config, directory);
+  const config = createDevConfig({
+    LOG_LEVEL: 'warn',
+    SMS_GATEWAY_ADDRESS,
+    ...process.env,
+  });
+  await startDevServer(
+    config,
+    new SampleDirectory(),
+    `http://localhost:${PREVIEW_PORT}`,
+  );
   console.log(`API listening on http://${config.HOST}:${config.PORT}/api`);
 }
 

@@ -1,5 +1,4 @@
-import { SAMPLE_PEOPLE } from '../../dev/sampleData/people';
-import { InMemoryDirectory } from '../../dev/server/InMemoryDirectory';
+import { SampleDirectory } from '../../dev/server/SampleDirectory';
 import { TEST_DOMAIN } from './addresses';
 
 /** Derives "Ada Moss" from ada.moss+1234@e2e.example.org. */
@@ -12,12 +11,7 @@ export function deriveFullName(email) {
 }
 
 /** The sample people, and anyone in TEST_DOMAIN, so tests can create users. */
-export class TestDirectory extends InMemoryDirectory {
-  constructor() {
-    super();
-    SAMPLE_PEOPLE.forEach(person => this.addAccount(person));
-  }
-
+export class TestDirectory extends SampleDirectory {
   findByEmail(email) {
     this.addTestAccount(email);
     return super.findByEmail(email);

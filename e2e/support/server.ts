@@ -2,13 +2,17 @@
 import { createDatabase, dropDatabase } from '../../dev/database/postgres';
 import { exitWithError } from '../../dev/exitWithError';
 import { startMailbox } from '../../dev/mailbox';
-import { createDevConfig } from '../../dev/server/devConfig';
+import {
+  createDevConfig,
+  SMS_GATEWAY_ADDRESS,
+} from '../../dev/server/devConfig';
 import { serveExportedPreview } from '../../dev/server/serveExportedPreview';
 import { startDevServer } from '../../dev/server/startDevServer';
 import {
   API_PORT,
   API_URL,
   APP_PORT,
+  APP_URL,
   DATABASE_URL,
   MAILBOX_PORT,
   SMTP_PORT,
@@ -23,9 +27,10 @@ const config = createDevConfig({
   DATABASE_URL,
   PORT: String(API_PORT),
   SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
+  SMS_GATEWAY_ADDRESS,
   LOG_LEVEL: 'error',
 });
-await startDevServer(config, new TestDirectory());
+await startDevServer(config, new TestDirectory(), APP_URL);
 await serveExportedPreview(APP_PORT, API_URL);
 
 // Replaces the listeners of the libraries, which would exit before the drop.

@@ -10,8 +10,13 @@ import type { Logger } from 'pino';
 import { Clock } from './adapters/clock';
 import { Directory } from './adapters/directory';
 import { Mailer } from './adapters/mailer';
+import { SmsSender } from './adapters/sms-sender';
 import { CONFIG, type ServerConfig } from './config';
 import { createPool, Database } from './db/database';
+import {
+  RELYING_PARTY,
+  type RelyingParty,
+} from './features/passkeys/relying-party';
 import { WriteService } from './http/write.service';
 import { LOGGER } from './logger';
 import { MailWorker } from './mail/mail.worker';
@@ -23,6 +28,9 @@ export interface ServerDependencies {
   clock: Clock;
   directory: Directory;
   mailer: Mailer;
+  /** Null if the institution has no SMS gateway. */
+  smsSender: SmsSender | null;
+  relyingParty: RelyingParty;
 }
 
 /** Provides the dependencies that every feature module can inject. */
@@ -39,6 +47,8 @@ export class CoreModule implements OnApplicationShutdown {
       { provide: Clock, useValue: dependencies.clock },
       { provide: Directory, useValue: dependencies.directory },
       { provide: Mailer, useValue: dependencies.mailer },
+      { provide: SmsSender, useValue: dependencies.smsSender },
+      { provide: RELYING_PARTY, useValue: dependencies.relyingParty },
       { provide: Pool, useValue: pool },
       { provide: Database, useValue: new Database(pool) },
       MailWorker,

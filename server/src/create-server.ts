@@ -18,10 +18,11 @@ const MAX_BODY_BYTES = 1024 * 1024;
 export async function createServer(
   dependencies: ServerDependencies,
 ): Promise<NestFastifyApplication> {
+  const { TRUSTED_PROXIES } = dependencies.config;
   const adapter = new FastifyAdapter({
     loggerInstance: dependencies.logger,
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: dependencies.config.TRUSTED_PROXIES ?? false,
+    trustProxy: TRUSTED_PROXIES.length > 0 ? TRUSTED_PROXIES : false,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
   });

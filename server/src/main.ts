@@ -1,26 +1,32 @@
-import { SystemClock } from './adapters/clock';
-import { LdapDirectory } from './adapters/ldap-directory';
-import { SmtpMailer } from './adapters/smtp-mailer';
-import { ConfigError, parseConfig, productionConfigSchema } from './config';
-import { createServer } from './create-server';
-import { migrateDatabase } from './db/migrate';
-import { createLogger } from './logger';
+import { checkSettings } from './commands/check-settings';
+import { createProgram } from './commands/create-program';
+import { describeError } from './commands/describe-error';
+import { runServer } from './commands/run-server';
 
-async function startServer(): Promise<void> {
-  const config = parseConfig(productionConfigSchema, process.env);
-  await migrateDatabase(config.DATABASE_URL);
-  const server = await createServer({
-    config,
-    logger: createLogger(config.LOG_LEVEL),
-    clock: new SystemClock(),
-    directory: new LdapDirectory(config),
-    mailer: new SmtpMailer(config),
-  });
-  server.enableShutdownHooks();
-  await server.listen(config.PORT, config.HOST);
+const USAGE = `Usage:
+  npm start
+  npm run check-settings -- [--email <address>]
+  npm run create-program -- --name <name> --time-zone <IANA zone>
+    --coordinator <email> [--department <name>] [--location <name>]...`;
+
+async function runCommand(argv: string[]): Promise<void> {
+  if (argv.includes('--help')) {
+    return console.log(USAGE);
+  }
+  const [commandName = 'start', ...args] = argv;
+  switch (commandName) {
+    case 'start':
+      return runServer();
+    case 'check-settings':
+      return checkSettings(args);
+    case 'create-program':
+      return createProgram(args);
+    default:
+      throw new Error(`Unknown command "${commandName}".\n${USAGE}`);
+  }
 }
 
-startServer().catch((error: unknown) => {
-  console.error(error instanceof ConfigError ? error.message : error);
+runCommand(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(describeError(error));
   process.exit(1);
 });

@@ -9,7 +9,7 @@ import { insertProgram, insertUser } from '../../dev/database/records';
 import { SURGERY_PROGRAM } from '../../dev/sampleData/programs';
 import { createDevConfig } from '../../dev/server/devConfig';
 import { InMemoryDirectory } from '../../dev/server/InMemoryDirectory';
-import { SmtpMailer } from '../src/adapters/smtp-mailer';
+import { createDependencies } from '../src/create-dependencies';
 import { createServer } from '../src/create-server';
 import { Database } from '../src/db/database';
 import { SessionService } from '../src/features/auth/session.service';
@@ -60,10 +60,8 @@ class TestServer {
   /** Creates a server instance on the same database; the caller closes it. */
   async createInstance() {
     const app = await createServer({
-      config: this.config,
+      ...createDependencies(this.config, this.directory),
       clock: this.clock,
-      directory: this.directory,
-      mailer: new SmtpMailer(this.config),
       logger: createLogger('debug', {
         write: line => this.logLines.push(line),
       }),
@@ -93,12 +91,20 @@ class TestServer {
   }
 
   /** Starts a new session, as needed after moving the clock over 15 minutes. */
-  async signIn(user) {
+  async signIn(user, deviceName?) {
     const { accessToken, refreshToken } = await this.app
       .get(SessionService)
-      .createSession(user);
+      .createSession(user, deviceName);
     const api = createApiClient(this.app, accessToken);
     return Object.assign(user, { accessToken, refreshToken, api });
+  }
+
+  deactivateUser({ id }) {
+    return this.database
+      .updateTable('users')
+      .set({ deactivatedAt: this.clock.now().toISOString() })
+      .where('id', '=', id)
+      .execute();
   }
 
   /** Waits until the mail queue is empty, then returns all mail to `user`. */

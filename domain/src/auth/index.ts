@@ -1,4 +1,7 @@
+export * from './devices';
+export * from './enrolment';
 export * from './errors';
+export * from './passkeys';
 export * from './people';
 export * from './schemas';
 export * from './sessionExpiry';

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../common';
+import { deviceNameSchema } from './devices';
+import { passkeyAssertionSchema } from './passkeys';
 
 export const ROLES = ['gme', 'ume', 'faculty', 'coordinator'] as const;
 export const roleSchema = z.enum(ROLES);
@@ -29,10 +31,21 @@ export const emailSchema = z
 export const PASSCODE_LENGTH = 8;
 export const PASSCODE_TTL_MINUTES = 10;
 
-export const passcodeRequestSchema = z.object({ email: emailSchema });
+export const passcodeChannelSchema = z.enum(['email', 'sms']);
+export type PasscodeChannel = z.infer<typeof passcodeChannelSchema>;
+
+export const signInMethodsSchema = z.object({
+  passcodeChannels: z.array(passcodeChannelSchema),
+});
+export type SignInMethods = z.infer<typeof signInMethodsSchema>;
+
+export const passcodeRequestSchema = z.object({
+  email: emailSchema,
+  channel: passcodeChannelSchema.optional().describe('Defaults to email.'),
+});
 export type PasscodeRequest = z.infer<typeof passcodeRequestSchema>;
 
-export const signInRequestSchema = z.object({
+export const passcodeSignInRequestSchema = z.object({
   email: emailSchema,
   passcode: z
     .string()
@@ -41,7 +54,23 @@ export const signInRequestSchema = z.object({
       new RegExp(`^\\d{${PASSCODE_LENGTH}}$`),
       `Enter the ${PASSCODE_LENGTH}-digit passcode.`,
     ),
+  deviceName: deviceNameSchema.optional(),
 });
+export type PasscodeSignInRequest = z.infer<typeof passcodeSignInRequestSchema>;
+
+export const passkeySignInRequestSchema = z.object({
+  email: emailSchema
+    .optional()
+    .describe('If given, the passkey must belong to this account.'),
+  passkey: passkeyAssertionSchema,
+  deviceName: deviceNameSchema.optional(),
+});
+export type PasskeySignInRequest = z.infer<typeof passkeySignInRequestSchema>;
+
+export const signInRequestSchema = z.union(
+  [passcodeSignInRequestSchema, passkeySignInRequestSchema],
+  'Enter a full email address and a passcode, or use a passkey.',
+);
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
 export const refreshRequestSchema = z.object({

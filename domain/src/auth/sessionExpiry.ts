@@ -2,6 +2,11 @@ import { DAY_MS } from '../common';
 
 export const SESSION_IDLE_DAYS = 30;
 
+/** A session that was last active at or before this instant has expired. */
+export function getSessionIdleCutoff(now: Date): Date {
+  return new Date(now.getTime() - SESSION_IDLE_DAYS * DAY_MS);
+}
+
 export function isSessionExpired(lastActiveAt: string, now: Date): boolean {
-  return now.getTime() - Date.parse(lastActiveAt) >= SESSION_IDLE_DAYS * DAY_MS;
+  return Date.parse(lastActiveAt) <= getSessionIdleCutoff(now).getTime();
 }

@@ -1,75 +1,135 @@
-import { Client, EqualityFilter, type Entry } from 'ldapts';
-import type { LdapConfig } from '../config';
 import {
-  Directory,
-  DirectoryUnavailableError,
-  type DirectoryAccount,
-} from './directory';
+  AndFilter,
+  EqualityFilter,
+  FilterParser,
+  PresenceFilter,
+  type Client,
+  type Entry,
+  type Filter,
+} from 'ldapts';
+import type { Clock } from './clock';
+import { Directory, type DirectoryAccount } from './directory';
+import {
+  getLdapMapping,
+  type LdapConfig,
+  type LdapMapping,
+} from './ldap-config';
+import { runLdapOperation } from './ldap-connection';
+import {
+  BINARY_ATTRIBUTES,
+  createIdFilter,
+  isDisabled,
+  listAccountAttributes,
+  toAccount,
+} from './ldap-entry';
 
-const TIMEOUT_MS = 5000;
-
-function getFirstValue(entry: Entry, attribute: string): string {
-  return [entry[attribute]].flat()[0]?.toString() ?? '';
-}
-
+/** Lookups use filter objects, so input is never parsed as filter syntax. */
 export class LdapDirectory extends Directory {
-  constructor(private readonly config: LdapConfig) {
+  private readonly mapping: LdapMapping;
+
+  constructor(
+    private readonly config: LdapConfig,
+    private readonly clock: Clock,
+  ) {
     super();
+    this.mapping = getLdapMapping(config);
   }
 
-  findByEmail(email: string): Promise<DirectoryAccount | undefined> {
-    return this.findAccount('mail', email);
+  async findByEmail(email: string): Promise<DirectoryAccount | undefined> {
+    const [account] = await this.findByEmails([email]);
+    return account;
   }
 
-  findById(directoryId: string): Promise<DirectoryAccount | undefined> {
-    return this.findAccount('entryUUID', directoryId);
+  override findByEmails(
+    emails: readonly string[],
+  ): Promise<(DirectoryAccount | undefined)[]> {
+    const attribute = this.mapping.emailAttribute;
+    return this.findAccounts(
+      emails.map(value => new EqualityFilter({ attribute, value })),
+    );
+  }
+
+  async findById(directoryId: string): Promise<DirectoryAccount | undefined> {
+    const [account] = await this.findAccounts([
+      createIdFilter(directoryId, this.mapping),
+    ]);
+    return account;
+  }
+
+  /** Rejects unless the bind succeeds and at least one account is readable. */
+  verifyConnection(): Promise<void> {
+    return runLdapOperation(this.config, client =>
+      this.assertAccountsReadable(client),
+    );
+  }
+
+  private findAccounts(
+    filters: readonly Filter[],
+  ): Promise<(DirectoryAccount | undefined)[]> {
+    return runLdapOperation(this.config, async client => {
+      const accounts = [];
+      for (const filter of filters) {
+        accounts.push(await this.findAccount(client, filter));
+      }
+      if (!accounts.some(Boolean)) {
+        await this.assertAccountsReadable(client);
+      }
+      return accounts;
+    });
   }
 
   private async findAccount(
-    attribute: string,
-    value: string,
+    client: Client,
+    filter: Filter,
   ): Promise<DirectoryAccount | undefined> {
-    const entries = await this.searchEntries(attribute, value);
-    // An address shared by several entries identifies nobody.
-    if (entries.length !== 1) {
-      return undefined;
+    const entries = await this.searchEntries(client, [filter]);
+    const enabledEntries = entries.filter(
+      entry => !isDisabled(entry, this.clock.now()),
+    );
+    // An address shared by several accounts identifies nobody.
+    return enabledEntries.length === 1
+      ? toAccount(enabledEntries[0], this.mapping)
+      : undefined;
+  }
+
+  /**
+   * A bind account that has lost its read access gets empty results, not an
+   * error. Reading those as absent accounts would end every session.
+   */
+  private async assertAccountsReadable(client: Client): Promise<void> {
+    const { filter, idAttribute, emailAttribute } = this.mapping;
+    const entries = await this.searchEntries(
+      client,
+      [
+        new PresenceFilter({ attribute: idAttribute }),
+        new PresenceFilter({ attribute: emailAttribute }),
+      ],
+      { sizeLimit: 1 },
+    );
+    if (entries.length === 0) {
+      throw new Error(
+        `No entry under LDAP_BASE_DN matches ${filter} and has readable ${idAttribute} and ${emailAttribute} attributes`,
+      );
     }
-    return {
-      directoryId: getFirstValue(entries[0], 'entryUUID'),
-      email: getFirstValue(entries[0], 'mail').toLowerCase(),
-      fullName: getFirstValue(entries[0], 'cn'),
-    };
   }
 
   private async searchEntries(
-    attribute: string,
-    value: string,
+    client: Client,
+    filters: readonly Filter[],
+    { sizeLimit }: { sizeLimit?: number } = {},
   ): Promise<Entry[]> {
-    // One connection per search, because ldapts reconnects without binding.
-    const client = new Client({
-      url: this.config.LDAP_URL,
-      timeout: TIMEOUT_MS,
-      connectTimeout: TIMEOUT_MS,
-    });
-    try {
-      await client.bind(
-        this.config.LDAP_BIND_DN,
-        this.config.LDAP_BIND_PASSWORD,
-      );
-      const { searchEntries } = await client.search(this.config.LDAP_BASE_DN, {
-        filter: new EqualityFilter({ attribute, value }),
-        attributes: ['entryUUID', 'mail', 'cn'],
-      });
-      return searchEntries;
-    } catch (cause) {
-      throw new DirectoryUnavailableError(
-        `LDAP search by ${attribute} failed`,
-        {
-          cause,
-        },
-      );
-    } finally {
-      await client.unbind();
+    // Otherwise ldapts would reconnect, without StartTLS and without binding.
+    if (!client.isBound) {
+      throw new Error('The server closed the connection');
     }
+    const { searchEntries } = await client.search(this.config.LDAP_BASE_DN, {
+      filter: new AndFilter({
+        filters: [FilterParser.parseString(this.mapping.filter), ...filters],
+      }),
+      attributes: listAccountAttributes(this.mapping),
+      explicitBufferAttributes: BINARY_ATTRIBUTES,
+      sizeLimit,
+    });
+    return searchEntries;
   }
 }

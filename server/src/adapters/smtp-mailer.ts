@@ -32,6 +32,11 @@ export class SmtpMailer extends Mailer {
     );
   }
 
+  /** Connects and authenticates without sending a message. */
+  async verifyConnection(): Promise<void> {
+    await this.transport.verify();
+  }
+
   async sendMail({ to, subject, text }: MailMessage): Promise<void> {
     try {
       await this.transport.sendMail({

@@ -12,9 +12,10 @@ interface EmailStepProps {
 }
 
 export default function EmailStep({
-  flow: { form, sendPasscode },
+  flow,
   hasExpired,
 }: EmailStepProps): ReactElement {
+  const { form, channel, sendPasscode, signInWithPasskey } = flow;
   return (
     <>
       <AppText isCentered>Sign in with your institution email</AppText>
@@ -34,14 +35,32 @@ export default function EmailStep({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => sendPasscode.run()}
+        onSubmitEditing={() => sendPasscode.run('email')}
       />
-      <ErrorNotice error={sendPasscode.error} />
+      <ErrorNotice error={flow.error} />
       <Button
         label="Send me a passcode"
-        isLoading={sendPasscode.isPending}
-        onPress={sendPasscode.run}
+        isLoading={sendPasscode.isPending && channel === 'email'}
+        onPress={() => sendPasscode.run('email')}
       />
+      {flow.isPasskeyOffered && (
+        <Button
+          label="Use a passkey"
+          icon="key-variant"
+          variant="secondary"
+          isLoading={signInWithPasskey.isPending}
+          onPress={signInWithPasskey.run}
+        />
+      )}
+      {flow.isSmsOffered && (
+        <Button
+          label="Text me a passcode instead"
+          variant="text"
+          isCompact
+          isLoading={sendPasscode.isPending && channel === 'sms'}
+          onPress={() => sendPasscode.run('sms')}
+        />
+      )}
     </>
   );
 }

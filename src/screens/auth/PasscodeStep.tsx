@@ -15,14 +15,22 @@ export default function PasscodeStep({
 }: {
   flow: SignInFlow;
 }): ReactElement {
-  const { form, signIn, sendPasscode, resendDelaySeconds } = flow;
+  const {
+    form,
+    channel,
+    signInWithPasscode,
+    sendPasscode,
+    resendDelaySeconds,
+  } = flow;
   useAndroidBackButton(flow.returnToEmail);
+  const confirmation =
+    channel === 'sms'
+      ? 'We texted a passcode to the mobile number that your institution has for you.'
+      : `We sent a passcode to ${form.getValues('email').trim()}.`;
 
   return (
     <>
-      <AppText
-        isCentered
-      >{`We sent a passcode to ${form.getValues('email').trim()}.`}</AppText>
+      <AppText isCentered>{confirmation}</AppText>
       <FormTextField
         control={form.control}
         name="passcode"
@@ -32,14 +40,14 @@ export default function PasscodeStep({
         autoComplete="one-time-code"
         autoFocus
         onChangeText={flow.changePasscode}
-        onSubmitEditing={() => signIn.run()}
+        onSubmitEditing={() => signInWithPasscode.run()}
         style={styles.passcode}
       />
-      <ErrorNotice error={signIn.error ?? sendPasscode.error} />
+      <ErrorNotice error={flow.error} />
       <Button
         label="Sign in"
-        isLoading={signIn.isPending}
-        onPress={signIn.run}
+        isLoading={signInWithPasscode.isPending}
+        onPress={signInWithPasscode.run}
       />
       <ButtonRow>
         <Button
@@ -58,7 +66,7 @@ export default function PasscodeStep({
           isCompact
           isDisabled={resendDelaySeconds > 0}
           isLoading={sendPasscode.isPending}
-          onPress={sendPasscode.run}
+          onPress={() => sendPasscode.run(channel)}
         />
       </ButtonRow>
     </>

@@ -1,20 +1,26 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Get, Ip, Post } from '@nestjs/common';
 import {
   authResponseSchema,
   okSchema,
   passcodeRequestSchema,
+  passkeyRequestOptionsSchema,
   refreshRequestSchema,
   ROLES,
+  signInMethodsSchema,
   signInRequestSchema,
   type AuthResponse,
   type Ok,
   type PasscodeRequest,
+  type PasskeyRequestOptions,
   type RefreshRequest,
+  type SignInMethods,
   type SignInRequest,
 } from '@wardtally/domain';
 import { Public, Roles } from '../../http/access';
 import { Context, type RequestContext } from '../../http/request-context';
 import { Responds } from '../../http/responds';
+import { PasskeySignInService } from '../passkeys/passkey-sign-in.service';
+import { PasscodeDeliveryService } from './passcode-delivery.service';
 import { SessionService } from './session.service';
 import { SignInService } from './sign-in.service';
 
@@ -23,7 +29,16 @@ export class AuthController {
   constructor(
     private readonly signInService: SignInService,
     private readonly sessions: SessionService,
+    private readonly delivery: PasscodeDeliveryService,
+    private readonly passkeys: PasskeySignInService,
   ) {}
+
+  @Get('methods')
+  @Public()
+  @Responds(200, signInMethodsSchema)
+  getSignInMethods(): SignInMethods {
+    return { passcodeChannels: this.delivery.listChannels() };
+  }
 
   @Post('passcodes')
   @Public()
@@ -34,6 +49,13 @@ export class AuthController {
   ): Promise<Ok> {
     await this.signInService.requestPasscode(body, clientAddress);
     return { ok: true };
+  }
+
+  @Post('passkey-options')
+  @Public()
+  @Responds(200, passkeyRequestOptionsSchema)
+  startPasskeySignIn(): Promise<PasskeyRequestOptions> {
+    return this.passkeys.startSignIn();
   }
 
   @Post('sign-in')

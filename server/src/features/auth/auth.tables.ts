@@ -1,7 +1,8 @@
 import type { Role } from '@wardtally/domain';
 import type { Generated } from 'kysely';
+import type { PasskeysTables } from '../passkeys/passkeys.tables';
 
-export interface AuthTables {
+export interface AuthTables extends PasskeysTables {
   users: {
     id: Generated<string>;
     directoryId: string;
@@ -22,6 +23,7 @@ export interface AuthTables {
   sessions: {
     id: Generated<string>;
     userId: string;
+    deviceName: Generated<string>;
     createdAt: string;
     lastActiveAt: string;
     directoryCheckedAt: string;
@@ -31,5 +33,6 @@ export interface AuthTables {
     hash: string;
     sessionId: string;
     parentHash: string | null;
+    createdAt: string;
   };
 }

@@ -5,10 +5,8 @@ import {
   MINUTE_MS,
   PASSCODE_LENGTH,
   PASSCODE_TTL_MINUTES,
-  type User,
 } from '@wardtally/domain';
 import { Clock } from '../../adapters/clock';
-import { Mailer } from '../../adapters/mailer';
 import { CONFIG, type ServerConfig } from '../../config';
 import { Database } from '../../db/database';
 import { deriveKey } from '../../keys';
@@ -34,28 +32,21 @@ export class PasscodeService {
   constructor(
     @Inject(CONFIG) config: ServerConfig,
     private readonly database: Database,
-    private readonly mailer: Mailer,
     private readonly clock: Clock,
   ) {
     this.key = deriveKey(config.APP_SECRET, 'passcode');
   }
 
-  async sendPasscode(user: User): Promise<void> {
+  /** Resolves to a new passcode, which replaces the user's previous one. */
+  async issuePasscode(userId: string): Promise<string> {
     const passcode = generatePasscode();
     await upsertPasscode(
       this.database,
-      user.id,
-      this.hashPasscode(user.id, passcode),
+      userId,
+      this.hashPasscode(userId, passcode),
       new Date(this.clock.now().getTime() + PASSCODE_TTL_MINUTES * MINUTE_MS),
     );
-    await this.mailer.sendMail({
-      to: user.email,
-      subject: 'Your Wardtally passcode',
-      text: [
-        `Your Wardtally passcode is ${passcode}.`,
-        `It works once, for ${PASSCODE_TTL_MINUTES} minutes. If you did not ask for it, ignore this message.`,
-      ].join('\n\n'),
-    });
+    return passcode;
   }
 
   /** Throws unless `passcode` is the user's current one, which it invalidates. */

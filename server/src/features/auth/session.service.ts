@@ -42,7 +42,7 @@ export class SessionService {
     private readonly authentication: AuthenticationService,
   ) {}
 
-  async createSession(user: User): Promise<AuthResponse> {
+  async createSession(user: User, deviceName?: string): Promise<AuthResponse> {
     const now = this.clock.now();
     const refreshToken = generateRefreshToken();
     const sessionId = await insertSession(
@@ -50,6 +50,7 @@ export class SessionService {
       user.id,
       hashToken(refreshToken),
       now,
+      deviceName,
     );
     const accessToken = await this.accessTokens.issueToken(sessionId, now);
     return { accessToken, refreshToken, user };
@@ -95,6 +96,7 @@ export class SessionService {
       this.database,
       session,
       hashToken(refreshToken),
+      now,
     );
     if (!isRotated) {
       return undefined;

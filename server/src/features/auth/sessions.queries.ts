@@ -70,6 +70,7 @@ export async function insertSession(
   userId: string,
   tokenHash: string,
   now: Date,
+  deviceName?: string,
 ): Promise<string> {
   const timestamp = now.toISOString();
   return database.transaction().execute(async transaction => {
@@ -77,6 +78,7 @@ export async function insertSession(
       .insertInto('sessions')
       .values({
         userId,
+        deviceName,
         createdAt: timestamp,
         lastActiveAt: timestamp,
         directoryCheckedAt: timestamp,
@@ -85,7 +87,7 @@ export async function insertSession(
       .executeTakeFirstOrThrow();
     await transaction
       .insertInto('refresh_tokens')
-      .values({ hash: tokenHash, sessionId })
+      .values({ hash: tokenHash, sessionId, createdAt: timestamp })
       .execute();
     await updateLastActiveAt(transaction, sessionId, now);
     return sessionId;
@@ -101,6 +103,7 @@ export function rotateRefreshToken(
   database: Queryable,
   { sessionId, tokenHash, parentHash }: RefreshTokenSession,
   nextTokenHash: string,
+  now: Date,
 ): Promise<boolean> {
   return database.transaction().execute(async transaction => {
     const { numUpdatedRows } = await transaction
@@ -119,7 +122,12 @@ export function rotateRefreshToken(
     }
     await transaction
       .insertInto('refresh_tokens')
-      .values({ hash: nextTokenHash, sessionId, parentHash: tokenHash })
+      .values({
+        hash: nextTokenHash,
+        sessionId,
+        parentHash: tokenHash,
+        createdAt: now.toISOString(),
+      })
       .execute();
     return true;
   });
@@ -164,4 +172,11 @@ export async function deleteSession(
   sessionId: string,
 ): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteUserSessions(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
 }

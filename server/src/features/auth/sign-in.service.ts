@@ -4,15 +4,29 @@ import {
   createUnknownAccountError,
   type AuthResponse,
   type PasscodeRequest,
+  type PasscodeSignInRequest,
+  type PasskeySignInRequest,
   type SignInRequest,
   type User,
 } from '@wardtally/domain';
-import { Directory } from '../../adapters/directory';
+import { Directory, type DirectoryAccount } from '../../adapters/directory';
 import { Database } from '../../db/database';
+import {
+  createPasskeyRejectedError,
+  PasskeySignInService,
+} from '../passkeys/passkey-sign-in.service';
+import { PasscodeDeliveryService } from './passcode-delivery.service';
 import { PasscodeService } from './passcode.service';
 import { SessionService } from './session.service';
 import { SignInLimits } from './sign-in-limits';
 import { findActiveUser, updateUserFromDirectory } from './users.queries';
+
+function requireAccount(account?: DirectoryAccount): DirectoryAccount {
+  if (!account) {
+    throw createUnknownAccountError();
+  }
+  return account;
+}
 
 @Injectable()
 export class SignInService {
@@ -21,39 +35,65 @@ export class SignInService {
     private readonly directory: Directory,
     private readonly limits: SignInLimits,
     private readonly passcodes: PasscodeService,
+    private readonly delivery: PasscodeDeliveryService,
+    private readonly passkeys: PasskeySignInService,
     private readonly sessions: SessionService,
   ) {}
 
   requestPasscode(
-    { email }: PasscodeRequest,
+    { email, channel = 'email' }: PasscodeRequest,
     clientAddress: string,
   ): Promise<void> {
     return this.limits.limitAddressFailures(clientAddress, async () => {
-      const user = await this.getUserByEmail(email);
-      await this.limits.limitSends(user.id, () =>
-        this.passcodes.sendPasscode(user),
+      const account = requireAccount(await this.directory.findByEmail(email));
+      const user = await this.getEnrolledUser(account);
+      const sendPasscode = this.delivery.createSender(account, channel);
+      await this.limits.limitSends(user.id, async () =>
+        sendPasscode(await this.passcodes.issuePasscode(user.id)),
       );
     });
   }
 
-  signIn(
-    { email, passcode }: SignInRequest,
-    clientAddress: string,
-  ): Promise<AuthResponse> {
+  signIn(request: SignInRequest, clientAddress: string): Promise<AuthResponse> {
     return this.limits.limitAddressFailures(clientAddress, async () => {
-      const user = await this.getUserByEmail(email);
-      await this.limits.limitAccountFailures(user.id, () =>
-        this.passcodes.redeemPasscode(user.id, passcode),
-      );
-      return this.sessions.createSession(user);
+      const user =
+        'passkey' in request
+          ? await this.verifyPasskey(request)
+          : await this.verifyPasscode(request);
+      return this.sessions.createSession(user, request.deviceName);
     });
   }
 
-  private async getUserByEmail(email: string): Promise<User> {
-    const account = await this.directory.findByEmail(email);
-    if (!account) {
-      throw createUnknownAccountError();
+  private async verifyPasscode({
+    email,
+    passcode,
+  }: PasscodeSignInRequest): Promise<User> {
+    const account = requireAccount(await this.directory.findByEmail(email));
+    const user = await this.getEnrolledUser(account);
+    await this.limits.limitAccountFailures(user.id, () =>
+      this.passcodes.redeemPasscode(user.id, passcode),
+    );
+    return user;
+  }
+
+  /** Has no limit per account: a signature cannot be guessed. */
+  private async verifyPasskey({
+    email,
+    passkey,
+  }: PasskeySignInRequest): Promise<User> {
+    const namedAccount =
+      email && requireAccount(await this.directory.findByEmail(email));
+    const directoryId = await this.passkeys.redeemAssertion(passkey);
+    const account =
+      namedAccount ||
+      requireAccount(await this.directory.findById(directoryId));
+    if (account.directoryId !== directoryId) {
+      throw createPasskeyRejectedError();
     }
+    return this.getEnrolledUser(account);
+  }
+
+  private async getEnrolledUser(account: DirectoryAccount): Promise<User> {
     await updateUserFromDirectory(this.database, account);
     const user = await findActiveUser(this.database, account.directoryId);
     if (!user) {

@@ -1,6 +1,10 @@
-import { Controller, Get } from '@nestjs/common';
+import { Body, Controller, Get, Post } from '@nestjs/common';
 import {
+  enrolmentRequestSchema,
+  enrolmentResponseSchema,
   programMemberPageSchema,
+  type EnrolmentRequest,
+  type EnrolmentResponse,
   type Page,
   type ProgramMember,
 } from '@wardtally/domain';
@@ -8,12 +12,16 @@ import { Database } from '../../db/database';
 import { Roles } from '../../http/access';
 import { Context, type RequestContext } from '../../http/request-context';
 import { Responds } from '../../http/responds';
+import { EnrolmentService } from './enrolment.service';
 import { listActiveMembers } from './members.queries';
 
 @Controller('api/members')
 @Roles('coordinator')
 export class MembersController {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly enrolment: EnrolmentService,
+  ) {}
 
   @Get()
   @Responds(200, programMemberPageSchema)
@@ -24,5 +32,14 @@ export class MembersController {
       items: await listActiveMembers(this.database, user.programId),
       nextCursor: null,
     };
+  }
+
+  @Post()
+  @Responds(200, enrolmentResponseSchema)
+  enrolMembers(
+    @Context() context: RequestContext,
+    @Body({ schema: enrolmentRequestSchema }) body: EnrolmentRequest,
+  ): Promise<EnrolmentResponse> {
+    return this.enrolment.enrolMembers(context, body);
   }
 }
