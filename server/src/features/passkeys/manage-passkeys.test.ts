@@ -75,14 +75,14 @@ describe('adding a passkey', () => {
     expect((await addPasskey(resident, authenticator)).status).toBe(409);
   });
 
-  it.each([
-    { origin: 'https://other.example.org' },
-    { verifiesUser: false },
-  ])('rejects an authenticator with %o', async properties => {
-    Object.assign(authenticator, properties);
+  it.each([{ origin: 'https://other.example.org' }, { verifiesUser: false }])(
+    'rejects an authenticator with %o',
+    async properties => {
+      Object.assign(authenticator, properties);
 
-    expect(await addPasskey(resident, authenticator)).toMatchObject(INVALID);
-  });
+      expect(await addPasskey(resident, authenticator)).toMatchObject(INVALID);
+    },
+  );
 
   it.each(['clientDataJSON', 'attestationObject'])(
     'rejects a malformed %s',
