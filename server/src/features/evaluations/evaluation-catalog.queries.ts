@@ -1,9 +1,10 @@
 import type { EvaluationCatalog } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
+import { listActiveForms } from './forms.queries';
 
 export async function loadEvaluationCatalog(
-  _database: Queryable,
-  _programId: string,
+  database: Queryable,
+  programId: string,
 ): Promise<EvaluationCatalog> {
-  return {};
+  return { forms: await listActiveForms(database, programId) };
 }
