@@ -1,5 +1,6 @@
 import { isTrainee, type Person, type Role } from '../auth';
 import { addDays, ApiError, createNotFoundError, DAY_MS } from '../common';
+import { assertEvaluationOpen } from './answers';
 import type { EvaluationAudience, EvaluationForm } from './formSchemas';
 import type { Evaluation, EvaluationPair } from './schemas';
 
@@ -109,6 +110,31 @@ export function createRequestedEvaluation(
     throw createPairError('Faculty cannot request evaluations of themselves.');
   }
   return { ...createAssignedEvaluation(input), onDemand: true, requesterId };
+}
+
+/** A subject cannot withdraw, because the evaluator may have answered offline. */
+export function canWithdrawEvaluation(
+  user: { id: string; role: Role },
+  { requesterId, evaluatorId }: Evaluation,
+): boolean {
+  return (
+    user.role === 'coordinator' ||
+    (requesterId === user.id && evaluatorId === user.id)
+  );
+}
+
+export function assertEvaluationWithdrawable(
+  user: { id: string; role: Role },
+  evaluation: Evaluation,
+): void {
+  assertEvaluationOpen(evaluation);
+  if (!canWithdrawEvaluation(user, evaluation)) {
+    throw new ApiError(
+      422,
+      'not_withdrawable',
+      'Only your coordinator can withdraw this evaluation.',
+    );
+  }
 }
 
 /** Pairs each evaluator with each subject other than themselves. */

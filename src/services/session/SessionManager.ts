@@ -94,6 +94,7 @@ export class SessionManager {
       }
       if (discardUnsent) {
         await session.outbox.discardAllItems();
+        await session.drafts.deleteAllDrafts();
       }
       await waitForSettled(session.api.session.signOut(), SIGN_OUT_TIMEOUT_MS);
       await this.clearSession({ hasExpired: false });

@@ -7,6 +7,7 @@ import {
   restoreQueryCache,
 } from '../cache/cachePersistence';
 import { createQueryClient } from '../cache/queryClient';
+import { DraftStore } from '../evaluations/DraftStore';
 import { Outbox } from '../outbox/Outbox';
 import { OutboxStore } from '../outbox/OutboxStore';
 import type { LocalDatabase } from '../storage/LocalDatabase';
@@ -23,6 +24,7 @@ export interface Session {
   api: Api;
   queryClient: QueryClient;
   outbox: Outbox;
+  drafts: DraftStore;
   close(): void;
 }
 
@@ -51,12 +53,14 @@ export async function openSession(
 
   const outboxStore = await OutboxStore.load(database, user.id);
   const outbox = new Outbox(outboxStore, { api, queryClient, createId });
+  const drafts = await DraftStore.load(database, user.id);
 
   return {
     user,
     api,
     queryClient,
     outbox,
+    drafts,
     close() {
       outbox.stop();
       tokens.close();

@@ -22,6 +22,12 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       serverErrorCount integer not null,
       failure text
     )`,
+    `create table drafts (
+      ownerId text not null,
+      key text not null,
+      answers text not null,
+      primary key (ownerId, key)
+    )`,
     `create table query_cache (
       queryKey text primary key,
       data text not null,

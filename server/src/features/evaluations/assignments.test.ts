@@ -63,6 +63,17 @@ it('assigns nothing if a person is from another program', async () => {
   expect(await listItems(faculty, 'evaluations')).toEqual([]);
 });
 
+it('rejects faculty as the evaluator of faculty', async () => {
+  const facultyForm = await insertForm(server, 'faculty');
+  const colleague = await server.createUser('faculty');
+
+  const { body } = await postAssignment(coordinator, facultyForm, [
+    [colleague, faculty],
+  ]);
+
+  expect(body.code).toBe('invalid_pair');
+});
+
 it('rejects a due date in the past', async () => {
   const { body } = await postAssignment(
     coordinator,

@@ -61,7 +61,7 @@ export class EvaluationsController {
   }
 
   @Delete(':id')
-  @Roles('coordinator')
+  @Roles(...ROLES)
   @Responds(200, evaluationSchema)
   withdrawEvaluation(
     @Context() context: RequestContext,

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   assertEvaluationFormActive,
   assertEvaluationOpen,
+  assertEvaluationWithdrawable,
   completeEvaluation,
   createNotFoundError,
   createRequestedEvaluation,
@@ -171,7 +172,7 @@ export class EvaluationsService {
     const { user } = context;
     return this.writes.runWrite(context, async write => {
       const before = await getEvaluationForUpdate(write.transaction, user, id);
-      assertEvaluationOpen(before);
+      assertEvaluationWithdrawable(user, before);
       await deleteEvaluation(write.transaction, before.id);
       auditEvaluation(write, 'withdraw', before);
       return before;

@@ -171,6 +171,23 @@ it.each([
   },
 );
 
+describe('withdrawing', () => {
+  it('deletes an evaluation that its evaluator started', async () => {
+    const { body } = await postRequest(faculty, request);
+
+    await faculty.api.delete(`/api/evaluations/${body.id}`);
+
+    expect(await listItems(faculty, 'evaluations')).toEqual([]);
+  });
+
+  it('is rejected for both participants if the subject requested it', async () => {
+    const path = `/api/evaluations/${(await postRequest(student, request)).body.id}`;
+
+    expect((await student.api.delete(path)).body.code).toBe('not_withdrawable');
+    expect((await faculty.api.delete(path)).body.code).toBe('not_withdrawable');
+  });
+});
+
 describe('the subjects that faculty can pick', () => {
   it('are the trainees they have worked with, by name only', async () => {
     await server.createUser('ume');
