@@ -4,6 +4,7 @@ import {
   type Evaluation,
   type EvaluationQuery,
   type EvaluationRequest,
+  type EvaluationViewDefinition,
   type User,
 } from '@wardtally/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -17,10 +18,14 @@ interface EvaluationPageRequest extends EvaluationQuery {
   limit: number;
 }
 
-/** Every read of single evaluations starts here, so access is decided once. */
+/**
+ * Every read of single evaluations starts here, so access is decided once.
+ * `userField` narrows it to one grant, which lets an index supply the order.
+ */
 export function selectReadableEvaluations(
   database: Queryable,
   reader: Reader,
+  userField?: EvaluationViewDefinition['userField'],
 ): SelectQueryBuilder<Tables, 'evaluations', Evaluation> {
   const query = database
     .selectFrom('evaluations')
@@ -53,20 +58,19 @@ export function selectReadableEvaluations(
     ])
     .where('programId', '=', reader.programId);
 
-  if (reader.role === 'coordinator') {
+  if (reader.role === 'coordinator' && !userField) {
     return query.where('audience', '<>', 'faculty');
   }
-  return query.where(eb =>
-    eb.or([
-      eb('evaluatorId', '=', reader.id),
-      eb('requesterId', '=', reader.id),
-      eb.and([
-        eb('subjectId', '=', reader.id),
-        eb('status', '=', 'completed'),
-        eb('audience', '<>', 'faculty'),
-      ]),
-    ]),
-  );
+  return query.where(eb => {
+    const grants = {
+      evaluatorId: eb('evaluatorId', '=', reader.id),
+      requesterId: eb('requesterId', '=', reader.id),
+      subjectId: eb('subjectId', '=', reader.id)
+        .and('status', '=', 'completed')
+        .and('audience', '<>', 'faculty'),
+    };
+    return userField ? grants[userField] : eb.or(Object.values(grants));
+  });
 }
 
 export function listEvaluationsAfter(
@@ -75,13 +79,10 @@ export function listEvaluationsAfter(
   { view, subjectId, sortKey, limit }: EvaluationPageRequest,
 ): Promise<Evaluation[]> {
   const { userField, status, sortField, direction } = EVALUATION_VIEWS[view];
-  let query = selectReadableEvaluations(database, reader)
+  let query = selectReadableEvaluations(database, reader, userField)
     .orderBy(sortField, direction)
     .orderBy('id', direction)
     .limit(limit);
-  if (userField) {
-    query = query.where(userField, '=', reader.id);
-  }
   if (status) {
     query = query.where('status', '=', status);
   }

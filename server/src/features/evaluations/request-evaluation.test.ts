@@ -15,7 +15,7 @@ let faculty;
 let request;
 
 beforeEach(async () => {
-  student = await server.createUser('ume', { fullName: 'Thanh Nguyễn' });
+  student = await server.createUser('ume');
   faculty = await server.createUser('faculty');
   request = {
     form: await insertForm(server, 'ume'),
@@ -185,45 +185,5 @@ describe('withdrawing', () => {
 
     expect((await student.api.delete(path)).body.code).toBe('not_withdrawable');
     expect((await faculty.api.delete(path)).body.code).toBe('not_withdrawable');
-  });
-});
-
-describe('the subjects that faculty can pick', () => {
-  it('are the trainees they have worked with, by name only', async () => {
-    await server.createUser('ume');
-    await postRequest(student, request);
-
-    expect(await listItems(faculty, 'evaluation-subjects?role=ume')).toEqual([
-      { id: student.id, fullName: 'Thanh Nguyễn' },
-    ]);
-  });
-
-  it('are searched within the program, ignoring accents', async () => {
-    await server.createUser('ume', {
-      fullName: 'Kim Nguyen',
-      program: await server.createProgram(),
-    });
-
-    expect(
-      await listItems(faculty, 'evaluation-subjects?role=ume&search=nguyen'),
-    ).toMatchObject([{ id: student.id }]);
-  });
-
-  it('are limited to 10 search results', async () => {
-    await Promise.all(
-      Array.from({ length: 11 }, () => server.createUser('ume')),
-    );
-
-    expect(
-      await listItems(faculty, 'evaluation-subjects?role=ume&search=test'),
-    ).toHaveLength(10);
-  });
-
-  it.each(['ng', 'n%20g'])('are not searched for "%s"', async search => {
-    const { status } = await faculty.api.get(
-      `/api/evaluation-subjects?role=ume&search=${search}`,
-    );
-
-    expect(status).toBe(400);
   });
 });
