@@ -1,9 +1,10 @@
 import type { ObservationCatalog } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
+import { listEpas } from './epas.queries';
 
 export async function loadObservationCatalog(
-  _database: Queryable,
-  _programId: string,
+  database: Queryable,
+  programId: string,
 ): Promise<ObservationCatalog> {
-  return {};
+  return { epas: await listEpas(database, programId) };
 }
