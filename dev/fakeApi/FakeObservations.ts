@@ -1,9 +1,89 @@
+import {
+  addToEpaProgress,
+  completeObservation,
+  createNotFoundError,
+  createObservation,
+  getObservationState,
+  type Observation,
+  type ObservationQuery,
+} from '@wardtally/domain';
 import type { ObservationsApi } from '../../src/services/api/observationsApi';
 import { completeApi } from './completeApi';
 import type { FakeConnection } from './types';
 
+function getById<Item extends { id: string }>(
+  items: readonly Item[],
+  id: string,
+  recordLabel: string,
+): Item {
+  const item = items.find(candidate => candidate.id === id);
+  if (!item) {
+    throw createNotFoundError(recordLabel);
+  }
+  return item;
+}
+
+function matchesFilter(
+  observation: Observation,
+  filter: ObservationQuery['filter'],
+): boolean {
+  const isOpen = getObservationState(observation, new Date()) === 'requested';
+  return !filter || isOpen === (filter === 'open');
+}
+
 export class FakeObservations {
-  createApi(_connection: FakeConnection): ObservationsApi {
-    return completeApi<ObservationsApi>({});
+  private readonly observationsById = new Map<string, Observation>();
+
+  saveObservation(observation: Observation): Observation {
+    this.observationsById.set(observation.id, observation);
+    return observation;
+  }
+
+  listObservations(userId: string): Observation[] {
+    return [...this.observationsById.values()].filter(
+      ({ traineeId, supervisorId }) =>
+        [traineeId, supervisorId].includes(userId),
+    );
+  }
+
+  createApi({ catalog, handleRequest }: FakeConnection): ObservationsApi {
+    return completeApi<ObservationsApi>({
+      listObservations: ({ filter }) =>
+        handleRequest(user => ({
+          items: this.listObservations(user.id).filter(observation =>
+            matchesFilter(observation, filter),
+          ),
+          nextCursor: null,
+        })),
+      listProgress: () =>
+        handleRequest(user => ({
+          items: this.listObservations(user.id).reduce(addToEpaProgress, []),
+          nextCursor: null,
+        })),
+      createObservation: (input, metadata) =>
+        handleRequest(trainee => {
+          const observation = createObservation(input, {
+            trainee,
+            epa: getById(catalog.epas, input.epaId, 'activity'),
+            supervisor: catalog.faculty.find(
+              ({ id }) => id === input.supervisorId,
+            ),
+            savedAt: new Date(),
+            now: new Date(),
+          });
+          return this.saveObservation(observation);
+        }, metadata),
+      completeObservation: (id, rating, metadata) =>
+        handleRequest(user => {
+          const request = getById(
+            this.listObservations(user.id),
+            id,
+            'observation',
+          );
+          return this.saveObservation(
+            completeObservation(request, rating, new Date()),
+          );
+        }, metadata),
+    });
   }
 }

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  observationRatingSchema,
+  type Observation,
+  type ObservationRating,
+} from '@wardtally/domain';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { buildCompleteRequest } from '../../services/observations/observationRequests';
+import { showSubmitToast } from '../../services/toast';
+import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
+import { useSession } from '../useSession';
+
+export interface RatingForm {
+  form: UseFormReturn<
+    z.input<typeof observationRatingSchema>,
+    unknown,
+    ObservationRating
+  >;
+  submit: AsyncAction;
+  discardGuard: DiscardGuard;
+}
+
+/** The form in which a signed-in supervisor completes a request. */
+export function useRatingForm(observation: Observation): RatingForm {
+  const { outbox } = useSession();
+  const form = useForm({
+    resolver: zodResolver(observationRatingSchema),
+    defaultValues: { comment: '' },
+  });
+  const discardGuard = useDiscardGuard(
+    Object.keys(form.formState.dirtyFields).length > 0,
+  );
+
+  const submit = useAsyncAction(() =>
+    form.handleSubmit(async rating => {
+      showSubmitToast(
+        await outbox.submitRequests([
+          buildCompleteRequest(observation, rating),
+        ]),
+        'Rating submitted',
+      );
+      discardGuard.leaveScreen();
+    })(),
+  );
+  return { form, submit, discardGuard };
+}
