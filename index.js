@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { registerBackgroundNotificationHandler } from './src/services/device/native/nativeNotificationServices';
 import App from './App';
 import { name as appName } from './app.json';
 import { createNativeServices } from './src/services/device/native';
@@ -9,4 +10,5 @@ function Root() {
   return <App services={services} />;
 }
 
+registerBackgroundNotificationHandler();
 AppRegistry.registerComponent(appName, () => Root);

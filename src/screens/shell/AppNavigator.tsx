@@ -3,14 +3,16 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import SideMenu from '../../components/SideMenu';
 import { listScreens } from '../../config/screens';
+import { useClearReminderOnSignOut } from '../../hooks/notifications/useClearReminderOnSignOut';
 import { useSession } from '../../hooks/useSession';
 import { OpenMenuContext, useSideMenu } from '../../hooks/useSideMenu';
 import { useSyncTriggers } from '../../hooks/useSyncTriggers';
 import type { RouteParams } from '../../types/navigation';
+import ReminderHost from './ReminderHost';
 import ScreenErrorScreen from './ScreenErrorScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -27,11 +29,13 @@ export default function AppNavigator(): ReactElement {
   const { user } = useSession();
   const navigation = useNavigationContainerRef<RouteParams>();
   const { openMenu, menuProps } = useSideMenu(navigation);
+  const [isReady, setIsReady] = useState(false);
   useSyncTriggers();
+  useClearReminderOnSignOut();
 
   return (
     <OpenMenuContext value={openMenu}>
-      <NavigationContainer ref={navigation}>
+      <NavigationContainer ref={navigation} onReady={() => setIsReady(true)}>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={renderScreenLayout}
@@ -40,6 +44,11 @@ export default function AppNavigator(): ReactElement {
             <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
+        {isReady && (
+          <ErrorBoundary fallback={null}>
+            <ReminderHost navigation={navigation} />
+          </ErrorBoundary>
+        )}
       </NavigationContainer>
       <SideMenu {...menuProps} />
     </OpenMenuContext>
