@@ -1,8 +1,8 @@
 import { AppRegistry } from 'react-native';
-import { registerBackgroundNotificationHandler } from './src/services/device/native/nativeNotificationServices';
 import App from './App';
 import { name as appName } from './app.json';
 import { createNativeServices } from './src/services/device/native';
+import { registerBackgroundNotificationHandler } from './src/services/device/native/nativeNotificationServices';
 
 const services = createNativeServices();
 
