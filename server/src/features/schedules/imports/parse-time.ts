@@ -1,0 +1,49 @@
+export const MINUTES_PER_DAY = 24 * 60;
+
+const NAMED_TIMES = new Map([
+  ['noon', 12 * 60],
+  ['midnight', 0],
+]);
+
+// "07:00", "07:00:00", "7.00", "0700", "7:00am", "730p" and "7a".
+const TIME_PATTERN =
+  /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::00(?:\.0+)?)?)?(?:([ap])m?)?$/;
+// A time cell without its format, such as 0.25 for 06:00; it is not 00:25.
+const DAY_FRACTION_PATTERN = /^0\.\d/;
+
+/** Formats 420 as "07:00". */
+export function formatMinutes(minutes: number): string {
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+/**
+ * A spreadsheet saves 0000 as 0 and 0030 as 30. A number from 1 to 24 is
+ * ambiguous: 7 could be 00:07, 07:00 or 19:00.
+ */
+function parseBareNumber(value: number): number | undefined {
+  return value === 0 || (value > 24 && value < 60) ? value : undefined;
+}
+
+/** Returns the minutes since midnight, up to 24:00, or undefined if `text` is unclear. */
+export function parseTime(text: string): number | undefined {
+  const compactText = text.toLowerCase().replace(/\s|(?<=[apm])\./g, '');
+  const match = TIME_PATTERN.exec(compactText);
+  if (!match || DAY_FRACTION_PATTERN.test(compactText)) {
+    return NAMED_TIMES.get(compactText);
+  }
+
+  const [, hourText, minuteText, meridiem] = match;
+  const hour = Number(hourText);
+  const minute = Number(minuteText ?? 0);
+  if (meridiem) {
+    const hourOfDay = (hour % 12) + (meridiem === 'p' ? 12 : 0);
+    return hour >= 1 && hour <= 12 ? hourOfDay * 60 + minute : undefined;
+  }
+  if (minuteText === undefined) {
+    return parseBareNumber(hour);
+  }
+  const minutes = hour * 60 + minute;
+  return minutes <= MINUTES_PER_DAY ? minutes : undefined;
+}
