@@ -90,7 +90,7 @@ export function resolveDateOrder(
     throw new ApiError(
       422,
       AMBIGUOUS_DATE_ORDER,
-      `The dates in this file can be read in two ways. Is ${label} ${formatMonthDay(monthFirst)} (month first) or ${formatMonthDay(dayFirst)} (day first)?`,
+      `The dates in this file can be read in two ways. Does ${label} mean ${formatMonthDay(monthFirst)} (month first) or ${formatMonthDay(dayFirst)} (day first)?`,
     );
   }
   return requestedOrder;

@@ -46,7 +46,7 @@ describe('the order of day and month', () => {
     expect(body).toEqual({
       code: 'ambiguous_date_order',
       message: expect.stringContaining(
-        '“02/03/2027” in row 3 Feb 3 (month first) or Mar 2 (day first)',
+        '“02/03/2027” in row 3 mean Feb 3 (month first) or Mar 2 (day first)',
       ),
     });
   });

@@ -219,6 +219,21 @@ describe('a workbook gives the same shifts', () => {
   );
 });
 
+it('keeps the extra day of an end cell computed as start + 27 h', async () => {
+  const [start, end] = [6, 33].map(hours => ({
+    value: hours / 24,
+    format: 'h:mm',
+  }));
+  const content = await writeWorkbook([
+    HEADER,
+    [thanh.email, '2027-02-11', start, end, 'Main OR'],
+  ]);
+
+  const { body } = await uploadSchedule(coordinator, content);
+
+  expect(body.shifts).toMatchObject([{ endTime: '09:00', endDayOffset: 1 }]);
+});
+
 describe.each(['xlsx', 'csv'])('the %s template', format => {
   async function previewTemplate() {
     const { bytes } = await coordinator.api.get(

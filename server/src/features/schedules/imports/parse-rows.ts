@@ -89,6 +89,23 @@ function readType(cells: Cells): HourType {
   return type;
 }
 
+function countDaysToEnd(
+  date: string,
+  endDate: string,
+  endMinutes: number,
+): number {
+  // 24:00 on the end date is 00:00 on the date after it.
+  return (
+    countDaysBetween(date, endDate) + (endMinutes === MINUTES_PER_DAY ? 1 : 0)
+  );
+}
+
+function inferDaysToEnd(startMinutes: number, endMinutes: number): number {
+  return endMinutes <= startMinutes
+    ? 1
+    : Math.floor(endMinutes / MINUTES_PER_DAY);
+}
+
 function readTimes(
   cells: Cells,
   context: RowContext,
@@ -96,24 +113,21 @@ function readTimes(
   const date = readDate(cells, 'date', context);
   const startMinutes = readMinutes(cells, 'start');
   const endMinutes = readMinutes(cells, 'end');
-  if (startMinutes === MINUTES_PER_DAY) {
+  if (startMinutes >= MINUTES_PER_DAY) {
     throw createCellError(
       cells,
       'start',
-      'is the end of the day. Write 00:00 with the next date.',
+      'is on the next day. Write that date, and a time from 00:00 to 23:59.',
     );
   }
 
-  let endDayOffset = endMinutes <= startMinutes ? 1 : 0;
-  if (cells.endDate) {
-    endDayOffset = countDaysBetween(date, readDate(cells, 'endDate', context));
-  }
   return {
     date,
     startTime: formatMinutes(startMinutes),
-    // An end of 24:00 is 00:00 on the following date.
     endTime: formatMinutes(endMinutes % MINUTES_PER_DAY),
-    endDayOffset: endDayOffset + Math.floor(endMinutes / MINUTES_PER_DAY),
+    endDayOffset: cells.endDate
+      ? countDaysToEnd(date, readDate(cells, 'endDate', context), endMinutes)
+      : inferDaysToEnd(startMinutes, endMinutes),
   };
 }
 

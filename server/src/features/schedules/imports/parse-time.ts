@@ -1,5 +1,7 @@
 export const MINUTES_PER_DAY = 24 * 60;
 
+const NEXT_DAY_SUFFIX = '+1';
+
 const NAMED_TIMES = new Map([
   ['noon', 12 * 60],
   ['midnight', 0],
@@ -26,8 +28,7 @@ function parseBareNumber(value: number): number | undefined {
   return value === 0 || (value > 24 && value < 60) ? value : undefined;
 }
 
-/** Returns the minutes since midnight, up to 24:00, or undefined if `text` is unclear. */
-export function parseTime(text: string): number | undefined {
+function parseTimeOfDay(text: string): number | undefined {
   const compactText = text.toLowerCase().replace(/\s|(?<=[apm])\./g, '');
   const match = TIME_PATTERN.exec(compactText);
   if (!match || DAY_FRACTION_PATTERN.test(compactText)) {
@@ -46,4 +47,16 @@ export function parseTime(text: string): number | undefined {
   }
   const minutes = hour * 60 + minute;
   return minutes <= MINUTES_PER_DAY ? minutes : undefined;
+}
+
+/**
+ * Returns the minutes since midnight, or undefined if `text` is unclear.
+ * "24:00" and "07:00+1" give a day or more.
+ */
+export function parseTime(text: string): number | undefined {
+  if (!text.endsWith(NEXT_DAY_SUFFIX)) {
+    return parseTimeOfDay(text);
+  }
+  const minutes = parseTimeOfDay(text.slice(0, -NEXT_DAY_SUFFIX.length));
+  return minutes === undefined ? undefined : minutes + MINUTES_PER_DAY;
 }

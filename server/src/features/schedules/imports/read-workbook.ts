@@ -1,4 +1,4 @@
-import { ApiError, MINUTE_MS } from '@wardtally/domain';
+import { ApiError, DAY_MS, MINUTE_MS } from '@wardtally/domain';
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { createFileError } from './errors';
@@ -18,12 +18,14 @@ export interface Sheet {
 function formatDateCell(cell: Date): string {
   // Cells are fractions of a day, so 07:02 can be read as 07:01:59.999.
   const cellMs = Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS;
+  const [date, time] = new Date(cellMs).toISOString().slice(0, 16).split('T');
   if (cellMs >= MIN_DATE_CELL_MS) {
-    const [date, time] = new Date(cellMs).toISOString().split('T');
-    return time.startsWith('00:00') ? date : `${date} ${time.slice(0, 5)}`;
+    return time === '00:00' ? date : `${date} ${time}`;
   }
   const epochMs = cellMs >= EPOCH_1904_MS ? EPOCH_1904_MS : EPOCH_1900_MS;
-  return formatMinutes((cellMs - epochMs) / MINUTE_MS);
+  // A formula such as start + 12 h can exceed a day while it shows only a time.
+  const extraDays = Math.ceil((cellMs - epochMs) / DAY_MS) - 1;
+  return extraDays > 0 ? `${time}+${extraDays}` : time;
 }
 
 function formatCell(cell: unknown): string {

@@ -25,7 +25,7 @@ describe('an unreadable row', () => {
     ['Ann Lee,Feb 1,7a,7p,Main OR', 'with a day, month and year'],
     ['Ann Lee,2072-02-01,7a,7p,Main OR', 'Check the year'],
     ['Ann Lee,2027-02-01,7,7p,Main OR', 'Start “7” is not a clear time'],
-    ['Ann Lee,2027-02-01,2400,7a,Main OR', 'Write 00:00 with the next date'],
+    ['Ann Lee,2027-02-01,2400,7a,Main OR', 'Start “2400” is on the next day'],
     ['Ann Lee,2027-02-01,7a,,Main OR', 'nothing under End.'],
     ['Ann Lee', 'nothing under Date, Start, End, Location.'],
     ['Ann Lee,2027-02-01,7a,7p,Ward 9', 'Location “Ward 9” is not one'],
@@ -117,6 +117,7 @@ describe('the end of a shift', () => {
     ['07:00', '07:00', 24],
     ['16:00', '24:00', 8],
     ['00:00', '24:00', 24],
+    ['06:00', '09:00+1', 27],
   ])('makes %s to %s last %i hours', async (start, end, expectedHours) => {
     const { shifts } = await previewRows(coordinator, [
       `Ann Lee,2027-02-01,${start},${end},Main OR`,
