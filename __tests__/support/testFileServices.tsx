@@ -1,3 +1,7 @@
+/** The picker is cancelled unless a test gives `pickFile` a result. */
 export function createTestFileServices() {
-  return {};
+  return {
+    pickFile: jest.fn(async () => undefined),
+    saveAndOpenFile: jest.fn(async () => undefined),
+  };
 }

@@ -1,28 +1,57 @@
-import { ApiError, errorBodySchema } from '@wardtally/domain';
-import axios, { isAxiosError, type AxiosInstance } from 'axios';
+import { ApiError, errorBodySchema, FILE_MIME_TYPES } from '@wardtally/domain';
+import axios, {
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  type ResponseType,
+} from 'axios';
 import type { z } from 'zod';
+import type { DownloadedFile, PickedFile } from '../device/fileServices';
 import { getDeviceTimeZone } from '../deviceTime';
 import { NetworkError } from '../errors';
 import { addAuthInterceptors } from './authInterceptors';
 import type { TokenProvider, WriteMetadata } from './types';
 
+// The Expo runtime installs this global, but React Native's types omit it.
+declare const TextDecoder: new () => { decode(input: ArrayBuffer): string };
+
 const REQUEST_TIMEOUT_MS = 15_000;
+/** For a request or response that can be megabytes. */
+export const TRANSFER_TIMEOUT_MS = 120_000;
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
-interface RequestOptions {
+export interface RequestOptions {
   query?: object;
   body?: object;
   metadata?: WriteMetadata;
+  timeoutMs?: number;
+}
+
+function hasContentType(response: AxiosResponse, mimeType: string): boolean {
+  return String(response.headers['content-type']).startsWith(mimeType);
+}
+
+function readErrorBody({ config, data }: AxiosResponse): unknown {
+  if (config.responseType !== 'arraybuffer') {
+    return data;
+  }
+  try {
+    return JSON.parse(new TextDecoder().decode(data));
+  } catch {
+    return undefined;
+  }
 }
 
 function convertError(error: unknown): unknown {
   if (!isAxiosError(error)) {
     return error;
   }
-  const { data: body } = errorBodySchema.safeParse(error.response?.data);
-  if (error.response && body) {
-    return ApiError.fromBody(error.response.status, body);
+  const { response } = error;
+  const body =
+    response && errorBodySchema.safeParse(readErrorBody(response)).data;
+  if (response && body) {
+    return ApiError.fromBody(response.status, body);
   }
   return new NetworkError(error.message);
 }
@@ -31,10 +60,7 @@ export class HttpClient {
   private readonly client: AxiosInstance;
 
   constructor(serverUrl: string, tokens?: TokenProvider) {
-    this.client = axios.create({
-      baseURL: `${serverUrl}/api`,
-      timeout: REQUEST_TIMEOUT_MS,
-    });
+    this.client = axios.create({ baseURL: `${serverUrl}/api` });
     if (tokens) {
       addAuthInterceptors(this.client, tokens);
     }
@@ -44,21 +70,9 @@ export class HttpClient {
     method: HttpMethod,
     path: string,
     responseSchema: z.ZodType<Response>,
-    { query, body, metadata }: RequestOptions = {},
+    options: RequestOptions = {},
   ): Promise<Response> {
-    const response = await this.client
-      .request<unknown>({
-        method,
-        url: path,
-        params: query,
-        data: body,
-        headers: {
-          'Idempotency-Key': metadata?.idempotencyKey,
-          'Queued-Seconds': metadata?.queuedSeconds,
-          'Time-Zone': metadata?.timeZone ?? getDeviceTimeZone(),
-        },
-      })
-      .catch((error: unknown) => Promise.reject(convertError(error)));
+    const response = await this.fetchResponse<unknown>(method, path, options);
 
     // A captive portal answers 200 with its own page, which is no success.
     const result = responseSchema.safeParse(response.data);
@@ -68,5 +82,62 @@ export class HttpClient {
       );
     }
     return result.data;
+  }
+
+  /** Posts `file` as the multipart field "file". */
+  uploadFile<Response>(
+    path: string,
+    file: PickedFile,
+    responseSchema: z.ZodType<Response>,
+    query?: object,
+  ): Promise<Response> {
+    const body = new FormData();
+    // The DOM's type of append() does not know React Native's FileReference.
+    body.append('file', file.content as Blob);
+    return this.sendRequest('POST', path, responseSchema, {
+      query,
+      body,
+      timeoutMs: TRANSFER_TIMEOUT_MS,
+    });
+  }
+
+  async downloadFile(
+    path: string,
+    { baseName, format }: Omit<DownloadedFile, 'content'>,
+    query?: object,
+  ): Promise<DownloadedFile> {
+    const response = await this.fetchResponse<ArrayBuffer>(
+      'GET',
+      path,
+      { query, timeoutMs: TRANSFER_TIMEOUT_MS },
+      'arraybuffer',
+    );
+    if (!hasContentType(response, FILE_MIME_TYPES[format])) {
+      throw new NetworkError(`Response to GET ${path} is not a ${format} file`);
+    }
+    return { baseName, format, content: response.data };
+  }
+
+  private fetchResponse<Data>(
+    method: HttpMethod,
+    path: string,
+    { query, body, metadata, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions,
+    responseType?: ResponseType,
+  ): Promise<AxiosResponse<Data>> {
+    return this.client
+      .request<Data>({
+        method,
+        url: path,
+        params: query,
+        data: body,
+        timeout: timeoutMs,
+        responseType,
+        headers: {
+          'Idempotency-Key': metadata?.idempotencyKey,
+          'Queued-Seconds': metadata?.queuedSeconds,
+          'Time-Zone': metadata?.timeZone ?? getDeviceTimeZone(),
+        },
+      })
+      .catch((error: unknown) => Promise.reject(convertError(error)));
   }
 }

@@ -1,3 +1,120 @@
-import type { FileServices } from '../fileServices';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
+import {
+  buildFileName,
+  FILE_MIME_TYPES,
+  type FileFormat,
+} from '@wardtally/domain';
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import type { DownloadedFile, FileServices, PickedFile } from '../fileServices';
 
-export const nativeFileServices: FileServices = {};
+// Hermes has this global, but React Native's types omit it.
+declare function btoa(binaryText: string): string;
+
+const NO_VIEWER_ERROR_CODE = 'ENOAPP';
+const TSV_TYPE =
+  Platform.OS === 'ios'
+    ? 'public.tab-separated-values-text'
+    : 'text/tab-separated-values';
+
+const PICKER_TYPES: Record<FileFormat, string[]> = {
+  // Excel saves tab-separated files as .txt, and Windows labels CSV files as xls.
+  csv: [types.csv, TSV_TYPE, types.plainText, types.xls].flat(),
+  xlsx: [types.xlsx],
+  pdf: [types.pdf],
+};
+
+function hasErrorCode(error: unknown, code: string): boolean {
+  return isErrorWithCode(error) && error.code === code;
+}
+
+function ignoreCancellation(error: unknown): undefined {
+  if (!hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
+    throw error;
+  }
+  return undefined;
+}
+
+async function pickFile(
+  formats: readonly FileFormat[],
+): Promise<PickedFile | undefined> {
+  const documents = await pick({
+    type: formats.flatMap(format => PICKER_TYPES[format]),
+  }).catch(ignoreCancellation);
+  if (!documents) {
+    return undefined;
+  }
+  const [document] = documents;
+  const name = document.name ?? 'file';
+  // The picked URI is temporary, and an upload may be repeated later.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: document.uri, fileName: name }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Failed to copy the picked file: ${copy.copyError}`);
+  }
+  return {
+    name,
+    sizeBytes: document.size ?? undefined,
+    content: {
+      uri: copy.localUri,
+      name,
+      type: document.type ?? 'application/octet-stream',
+    },
+  };
+}
+
+function encodeBase64(content: ArrayBuffer): string {
+  return btoa(
+    Array.from(new Uint8Array(content), byte => String.fromCharCode(byte)).join(
+      '',
+    ),
+  );
+}
+
+/** Offers to save the file if no installed app can show it. */
+async function openOnAndroid(
+  path: string,
+  fileName: string,
+  mimeType: string,
+): Promise<void> {
+  try {
+    await ReactNativeBlobUtil.android.actionViewIntent(path, mimeType);
+  } catch (error) {
+    if (!hasErrorCode(error, NO_VIEWER_ERROR_CODE)) {
+      throw error;
+    }
+    await saveDocuments({
+      sourceUris: [encodeURI(`file://${path}`)],
+      fileName,
+      mimeType,
+    }).catch(ignoreCancellation);
+  }
+}
+
+async function saveAndOpenFile({
+  baseName,
+  format,
+  content,
+}: DownloadedFile): Promise<void> {
+  const { fs, ios } = ReactNativeBlobUtil;
+  const fileName = buildFileName(baseName, format);
+  // The cache needs no storage permission and stays out of device backups.
+  const path = `${fs.dirs.CacheDir}/${fileName}`;
+  await fs.writeFile(path, encodeBase64(content), 'base64');
+  if (Platform.OS === 'ios') {
+    await ios.openDocument(path);
+  } else {
+    await openOnAndroid(path, fileName, FILE_MIME_TYPES[format]);
+  }
+}
+
+export const nativeFileServices: FileServices = { pickFile, saveAndOpenFile };
