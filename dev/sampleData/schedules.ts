@@ -1,5 +1,14 @@
+import { upsertShifts } from '../../server/src/features/schedules/shifts/shifts.queries';
 import type { SampleContext } from './context';
 
-export async function insertSampleSchedules(
-  _context: SampleContext,
-): Promise<void> {}
+/** Records the scheduled shifts of the sample hours as published. */
+export async function insertSampleSchedules({
+  database,
+}: SampleContext): Promise<void> {
+  const entries = await database
+    .selectFrom('hour_entries')
+    .selectAll()
+    .where('source', '=', 'scheduled')
+    .execute();
+  await upsertShifts(database, entries);
+}
