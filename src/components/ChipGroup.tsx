@@ -11,7 +11,7 @@ interface ChipGroupProps<Value> {
   label: string;
   options: readonly SelectOption<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export default function ChipGroup<Value extends string | number>({

@@ -1,10 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import type { Tone } from '../config/theme';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { spacing, type Tone } from '../config/theme';
 import type { IconName } from '../types/display';
 import AppText from './AppText';
 import Column from './Column';
 import IconBox from './IconBox';
 import Row from './Row';
+
+// With less room than this, `children` move to a second line.
+const MIN_TEXT_WIDTH = 104;
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -22,9 +26,12 @@ export default function ListRow({
   children,
 }: ListRowProps): ReactElement {
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping style={styles.row}>
       {icon && <IconBox icon={icon} tone={tone} />}
-      <Column isFlexible>
+      <Column
+        isFlexible
+        style={{ minWidth: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }}
+      >
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </Column>
@@ -32,3 +39,7 @@ export default function ListRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: spacing.xs },
+});

@@ -32,7 +32,9 @@ export default function SelectSheet<Value extends string>({
 }: SelectSheetProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
   const matches = query
-    ? options.filter(option => matchesSearch(option.label, query))
+    ? options.filter(({ label, description = '' }) =>
+        matchesSearch(`${label} ${description}`, query),
+      )
     : options;
 
   return (

@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 interface TabsProps<Value> {
   options: readonly SelectOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export default function Tabs<Value extends string>({

@@ -1,5 +1,6 @@
 import { countDaysBetween, type TimeInterval } from '@wardtally/domain';
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { toDeviceLocal } from './deviceTime';
 
@@ -9,9 +10,10 @@ const RELATIVE_DAY_LABELS: Record<number, string | undefined> = {
   1: 'Tomorrow',
 };
 
-/** "Wednesday, January 6" */
+/** "Wednesday, January 6", or "Wed, Dec 30, 2026" outside the current year. */
 export function formatLongDate(date: string): string {
-  return format(parseISO(date), 'EEEE, MMMM d');
+  const day = parseISO(date);
+  return format(day, isThisYear(day) ? 'EEEE, MMMM d' : 'EEE, MMM d, yyyy');
 }
 
 /** "Wed, Jan 6" */

@@ -48,7 +48,7 @@ export default function PreviewFilters({
         />
       )}
       {isShiftsTab && changeOptions.length > 1 && (
-        <ChipGroup<ChangeFilter>
+        <ChipGroup
           label="Show"
           options={[{ value: 'all', label: 'All' }, ...changeOptions]}
           value={list.filter}

@@ -53,11 +53,7 @@ export default function ConferencesScreen(): ReactElement {
   return (
     <Screen title="Conferences">
       <View style={{ paddingTop, paddingHorizontal }}>
-        <Tabs<ConferencePeriod>
-          options={PERIOD_OPTIONS}
-          value={period}
-          onChange={setPeriod}
-        />
+        <Tabs options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
       </View>
       <ListBody
         key={period}

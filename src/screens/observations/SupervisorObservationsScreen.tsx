@@ -14,7 +14,7 @@ type Tab = (typeof TABS)[number]['value'];
 export default function SupervisorObservationsScreen(): ReactElement {
   const { rows, loadState } = useObservations();
   const [tab, setTab] = useState<Tab>('open');
-  const tabs = <Tabs<Tab> options={TABS} value={tab} onChange={setTab} />;
+  const tabs = <Tabs options={TABS} value={tab} onChange={setTab} />;
   return (
     <Screen title="Observations">
       {tab === 'open' ? (

@@ -29,7 +29,7 @@ export default function TraineeObservationsScreen(): ReactElement {
   );
 
   const loadState = combineLoadStates(history.loadState, progress.loadState);
-  const tabs = <Tabs<Tab> options={TABS} value={tab} onChange={setTab} />;
+  const tabs = <Tabs options={TABS} value={tab} onChange={setTab} />;
   return (
     <Screen title="Observations">
       {tab === 'history' ? (

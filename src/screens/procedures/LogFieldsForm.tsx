@@ -46,7 +46,7 @@ export default function LogFieldsForm({
   return (
     <>
       <ScrollBody>
-        <Tabs<EditorTab> options={TABS} value={tab} onChange={setTab} />
+        <Tabs options={TABS} value={tab} onChange={setTab} />
         {editor.drafts.length > 0 ? (
           <AppText variant="caption">{TAB_HINTS[tab]}</AppText>
         ) : (

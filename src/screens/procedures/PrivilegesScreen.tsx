@@ -64,7 +64,7 @@ export default function PrivilegesScreen(): ReactElement {
         }
         header={
           <>
-            <Tabs<DepartmentTab> options={TABS} value={tab} onChange={setTab} />
+            <Tabs options={TABS} value={tab} onChange={setTab} />
             <SearchField
               label="Search procedures"
               value={query}

@@ -31,11 +31,7 @@ export default function SchedulesScreen(): ReactElement {
   return (
     <Screen title="Schedules">
       <Column gap="sm" style={{ paddingTop, paddingHorizontal }}>
-        <Tabs<ScheduleTab>
-          options={TAB_OPTIONS}
-          value={tab}
-          onChange={setTab}
-        />
+        <Tabs options={TAB_OPTIONS} value={tab} onChange={setTab} />
         <WeekNavigator
           date={selectedDate}
           today={week.today}

@@ -7,7 +7,6 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import SideMenu from '../../components/SideMenu';
 import { listScreens } from '../../config/screens';
-import { useClearReminderOnSignOut } from '../../hooks/notifications/useClearReminderOnSignOut';
 import { useSession } from '../../hooks/useSession';
 import { OpenMenuContext, useSideMenu } from '../../hooks/useSideMenu';
 import { useSyncTriggers } from '../../hooks/useSyncTriggers';
@@ -31,7 +30,6 @@ export default function AppNavigator(): ReactElement {
   const { openMenu, menuProps } = useSideMenu(navigation);
   const [isReady, setIsReady] = useState(false);
   useSyncTriggers();
-  useClearReminderOnSignOut();
 
   return (
     <OpenMenuContext value={openMenu}>

@@ -62,14 +62,24 @@ export function listKnownTrainees(
   role: Role,
 ): Promise<Person[]> {
   return selectActiveNames(database, faculty.programId, role)
-    .where(eb =>
-      eb.exists(
-        eb
-          .selectFrom('evaluations')
-          .select('subjectId')
-          .where('evaluatorId', '=', faculty.id)
-          .whereRef('subjectId', '=', 'users.id'),
-      ),
+    .where(({ or, exists, selectFrom }) =>
+      or([
+        exists(
+          selectFrom('evaluations')
+            .where('evaluatorId', '=', faculty.id)
+            .whereRef('subjectId', '=', 'users.id'),
+        ),
+        exists(
+          selectFrom('procedure_logs')
+            .where('observerId', '=', faculty.id)
+            .whereRef('userId', '=', 'users.id'),
+        ),
+        exists(
+          selectFrom('observations')
+            .where('supervisorId', '=', faculty.id)
+            .whereRef('traineeId', '=', 'users.id'),
+        ),
+      ]),
     )
     .execute();
 }
