@@ -49,6 +49,8 @@ export class FakeServer implements ApiClient {
       observations: this.observations.createApi(connection),
       conferences: this.conferences.createApi(connection),
       schedules: this.schedules.createApi(connection),
+      reports: completeApi<Api['reports']>({}),
+      setup: completeApi<Api['setup']>({}),
     };
   }
 

@@ -7,4 +7,6 @@ export * from './evaluations';
 export * from './hours';
 export * from './observations';
 export * from './procedures';
+export * from './reports';
 export * from './schedules';
+export * from './setup';

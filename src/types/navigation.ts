@@ -4,6 +4,8 @@ import type { EvaluationsRoutes } from './evaluations';
 import type { ObservationsRoutes } from './observations';
 import type { ConferencesRoutes } from './conferences';
 import type { SchedulesRoutes } from './schedules';
+import type { SetupRoutes } from './setup';
+import type { ReportsRoutes } from './reports';
 
 type CoreRoutes = {
   Home: undefined;
@@ -16,7 +18,9 @@ export type RouteParams = CoreRoutes &
   EvaluationsRoutes &
   ObservationsRoutes &
   ConferencesRoutes &
-  SchedulesRoutes;
+  SchedulesRoutes &
+  SetupRoutes &
+  ReportsRoutes;
 
 export type ScreenName = keyof RouteParams;
 

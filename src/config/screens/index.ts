@@ -14,10 +14,13 @@ import { EVALUATION_SCREENS } from './evaluations';
 import { OBSERVATION_SCREENS } from './observations';
 import { CONFERENCE_SCREENS } from './conferences';
 import { SCHEDULE_SCREENS } from './schedules';
+import { SETUP_SCREENS } from './setup';
+import { REPORT_SCREENS } from './reports';
 
 /** In the order of the tiles and menu rows. */
 const SCREENS: ScreenDefinition[] = [
   HOME_SCREEN,
+  ...SETUP_SCREENS,
   ...HOURS_SCREENS,
   ...PROCEDURE_SCREENS,
   ...EVALUATION_SCREENS,
@@ -26,6 +29,7 @@ const SCREENS: ScreenDefinition[] = [
   ...CONFERENCE_SCREENS,
   ...TARGET_SCREENS,
   ...SCHEDULE_SCREENS,
+  ...REPORT_SCREENS,
   ...ACCOUNT_SCREENS,
 ];
 

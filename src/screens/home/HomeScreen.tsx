@@ -11,6 +11,8 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import HoursHomeSection from '../hours/HoursHomeSection';
 import SyncHomeSection from '../settings/SyncHomeSection';
+import SetupHomeSection from '../setup/SetupHomeSection';
+import ReportsHomeSection from '../reports/ReportsHomeSection';
 
 export default function HomeScreen(): ReactElement {
   const { user } = useSession();
@@ -37,6 +39,8 @@ export default function HomeScreen(): ReactElement {
         <GreetingCard fullName={user.fullName} today={today} />
         <SyncHomeSection />
         {user.role === 'gme' && <HoursHomeSection />}
+        {user.role === 'coordinator' && <SetupHomeSection />}
+        {user.role === 'coordinator' && <ReportsHomeSection />}
         <Grid>
           {tiles.map(link => (
             <HomeTile

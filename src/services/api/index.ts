@@ -12,6 +12,8 @@ import { createEvaluationsApi, type EvaluationsApi } from './evaluationsApi';
 import { createObservationsApi, type ObservationsApi } from './observationsApi';
 import { createConferencesApi, type ConferencesApi } from './conferencesApi';
 import { createSchedulesApi, type SchedulesApi } from './schedulesApi';
+import { createSetupApi, type SetupApi } from './setupApi';
+import { createReportsApi, type ReportsApi } from './reportsApi';
 import type { TokenProvider } from './types';
 
 /** The calls of one signed-in user. They reject with ApiError or NetworkError. */
@@ -24,6 +26,8 @@ export interface Api {
   observations: ObservationsApi;
   conferences: ConferencesApi;
   schedules: SchedulesApi;
+  setup: SetupApi;
+  reports: ReportsApi;
 }
 
 export interface ApiClient {
@@ -46,6 +50,8 @@ export function createHttpApiClient(serverUrl: string): ApiClient {
         observations: createObservationsApi(http),
         conferences: createConferencesApi(http),
         schedules: createSchedulesApi(http),
+        setup: createSetupApi(http),
+        reports: createReportsApi(http),
       };
     },
   };

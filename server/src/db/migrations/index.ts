@@ -8,6 +8,8 @@ import * as conferences from './0006-conferences';
 import * as schedules from './0007-schedules';
 import * as passkeys from './0008-passkeys';
 import * as leaveAndExplanations from './0009-leave-and-explanations';
+import * as setup from './0010-setup';
+import * as reports from './0011-reports';
 
 /** Applied in key order. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +22,6 @@ export const migrations: Record<string, Migration> = {
   '0007-schedules': schedules,
   '0008-passkeys': passkeys,
   '0009-leave-and-explanations': leaveAndExplanations,
+  '0010-setup': setup,
+  '0011-reports': reports,
 };

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../types/screenDefinition';
+
+export const REPORT_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../types/screenDefinition';
+
+export const SETUP_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+export default function ReportsHomeSection(): null {
+  return null;
+}

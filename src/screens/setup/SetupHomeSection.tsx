@@ -1,0 +1,3 @@
+export default function SetupHomeSection(): null {
+  return null;
+}
