@@ -23,6 +23,7 @@ export const REQUIRED_COLUMNS: Column[] = [
 
 /** The header must be among this many leading rows. */
 export const HEADER_SEARCH_ROWS = 100;
+const HEADER_SEARCH_COLUMNS = 1000;
 
 /** The lookup keys of each column's headings, in order of preference. */
 const HEADING_KEYS: Record<Column, string[]> = {
@@ -50,7 +51,7 @@ export function findHeader(rows: readonly string[][]): Header {
     missingColumns: REQUIRED_COLUMNS,
   };
   rows.slice(0, HEADER_SEARCH_ROWS).forEach((cells, rowIndex) => {
-    const keys = cells.map(toLookupKey);
+    const keys = cells.slice(0, HEADER_SEARCH_COLUMNS).map(toLookupKey);
     const missingColumns = REQUIRED_COLUMNS.filter(
       column => !HEADING_KEYS[column].some(key => keys.includes(key)),
     );

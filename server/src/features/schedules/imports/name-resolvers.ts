@@ -20,6 +20,17 @@ function memoizeSearch<Item>(
   };
 }
 
+/** "Lee" and "Mary Lee" shorten "Mary Ann Lee", but "Ann Lee" may be someone else. */
+function isShortenedName(
+  words: readonly string[],
+  fullNameWords: readonly string[],
+): boolean {
+  return (
+    (words.length === 1 || words.includes(fullNameWords[0])) &&
+    words.every(word => fullNameWords.includes(word))
+  );
+}
+
 export function createTraineeResolver(
   members: readonly ProgramMember[],
 ): NameResolver {
@@ -39,11 +50,9 @@ export function createTraineeResolver(
     const words = text.split(',').reverse().flatMap(splitWords);
     const key = words.join('');
     const exactMatches = people.filter(person => person.key === key);
-    return exactMatches.length > 0 || words.length === 0
+    return exactMatches.length > 0
       ? exactMatches
-      : people.filter(person =>
-          words.every(word => person.words.includes(word)),
-        );
+      : people.filter(person => isShortenedName(words, person.words));
   });
 
   function resolveId(text: string): string {

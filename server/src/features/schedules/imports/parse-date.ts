@@ -9,6 +9,8 @@ const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const MIDNIGHT_SUFFIX = /[t ](0?0:00(:00(\.0+)?)?z?|12:00(:00)? ?am)$/;
 const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/;
 const COMPACT_ISO_DATE = /^(20\d\d)(\d\d)(\d\d)$/;
+// In "Jan 22-26", 26 is the last day of a range and not a year.
+const DAY_RANGE = /^[^-–]*[-–] ?\d\d$/;
 
 /** The ISO date that a text means in each order; undefined where it is no date. */
 export type DateReadings = Partial<Record<DateOrder, string>>;
@@ -45,7 +47,7 @@ function buildDate(
 /** The two readings differ only for a numeric date that ends in its year. */
 export function parseDate(text: string): DateReadings {
   const parts = splitDate(text);
-  if (parts.length !== 3) {
+  if (parts.length !== 3 || DAY_RANGE.test(text)) {
     return {};
   }
   const [first, second, third] = parts;

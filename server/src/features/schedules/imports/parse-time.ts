@@ -13,19 +13,15 @@ const TIME_PATTERN =
 // A time cell without its format, such as 0.25 for 06:00; it is not 00:25.
 const DAY_FRACTION_PATTERN = /^0\.\d/;
 
+// A spreadsheet saves 0000 as 0 and 0030 as 30. Other bare numbers are
+// ambiguous: 7 could be 00:07, 07:00 or 19:00.
+const UNPADDED_MINUTES = [0, 30, 45];
+
 /** Formats 420 as "07:00". */
 export function formatMinutes(minutes: number): string {
   return [Math.floor(minutes / 60), minutes % 60]
     .map(part => String(part).padStart(2, '0'))
     .join(':');
-}
-
-/**
- * A spreadsheet saves 0000 as 0 and 0030 as 30. A number from 1 to 24 is
- * ambiguous: 7 could be 00:07, 07:00 or 19:00.
- */
-function parseBareNumber(value: number): number | undefined {
-  return value === 0 || (value > 24 && value < 60) ? value : undefined;
 }
 
 function parseTimeOfDay(text: string): number | undefined {
@@ -43,7 +39,7 @@ function parseTimeOfDay(text: string): number | undefined {
     return hour >= 1 && hour <= 12 ? hourOfDay * 60 + minute : undefined;
   }
   if (minuteText === undefined) {
-    return parseBareNumber(hour);
+    return UNPADDED_MINUTES.includes(hour) ? hour : undefined;
   }
   const minutes = hour * 60 + minute;
   return minutes <= MINUTES_PER_DAY ? minutes : undefined;

@@ -23,6 +23,7 @@ describe('an unreadable row', () => {
     ['Test coordinator,2027-02-01,7a,7p,Main OR', 'not a resident or fellow'],
     ['Ann Lee,2027-02-30,7a,7p,Main OR', 'Date “2027-02-30” is not a date'],
     ['Ann Lee,Feb 1,7a,7p,Main OR', 'with a day, month and year'],
+    ['Ann Lee,Feb 22-26,7a,7p,Main OR', 'with a day, month and year'],
     ['Ann Lee,2072-02-01,7a,7p,Main OR', 'Check the year'],
     ['Ann Lee,2027-02-01,7,7p,Main OR', 'Start “7” is not a clear time'],
     ['Ann Lee,2027-02-01,2400,7a,Main OR', 'Start “2400” is on the next day'],
@@ -71,11 +72,17 @@ describe('a name', () => {
   });
 
   it('prefers the person whose whole name it is', async () => {
-    await server.createUser('gme', { fullName: 'Mary Ann Lee' });
+    await server.createUser('gme', { fullName: 'Ann Marie Lee' });
 
     expect((await previewName('Ann Lee')).shifts).toMatchObject([
       { userId: resident.id },
     ]);
+  });
+
+  it('does not fit a person with another first name', async () => {
+    await server.createUser('gme', { fullName: 'Mary Jo Park' });
+
+    expect((await previewName('Jo Park')).shifts).toEqual([]);
   });
 
   it('never matches a trainee of another program', async () => {
