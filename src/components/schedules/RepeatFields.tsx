@@ -1,7 +1,6 @@
 import { addDays, WINDOW_DAYS } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import type { ShiftForm } from '../../hooks/schedules/useShiftForm';
-import { WEEKDAY_LABELS } from '../../types/schedules';
 import Checkbox from '../Checkbox';
 import DateTimeField from '../DateTimeField';
 import Field from '../Field';
