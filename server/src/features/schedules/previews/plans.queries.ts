@@ -22,28 +22,28 @@ export function listPeopleById(
     .execute();
 }
 
-/** Lists the entries that are dated in `range` or were published for a date in it. */
-export function listEntriesOfUsers(
+/** Lists the users' entries that are dated in the range or are among `requiredIds`. */
+export async function listEntriesOfUsers(
   database: Queryable,
   userIds: readonly string[],
   { from, to }: DateRange,
+  requiredIds: readonly string[],
 ): Promise<HourEntry[]> {
-  const movedEntries = database
-    .selectFrom('published_shifts as published')
-    .innerJoin('hour_entries as entry', 'entry.id', 'published.entryId')
-    .selectAll('entry')
-    .where(matchAnyId('published.userId', userIds))
-    .where(eb => eb.between('published.date', from, to))
-    .where(eb => eb.not(eb.between('entry.date', from, to)));
-  return database
+  const query = database
     .selectFrom('hour_entries')
     .selectAll()
     .where(matchAnyId('userId', userIds))
-    .where(eb => eb.between('date', from, to))
-    .unionAll(movedEntries)
     .orderBy('start')
-    .orderBy('id')
+    .orderBy('id');
+  const entries = await query
+    .where(eb => eb.between('date', from, to))
     .execute();
+  // Few ids are outside the range; passing all of them would cause a table scan.
+  const loadedIds = new Set(entries.map(({ id }) => id));
+  const missingIds = requiredIds.filter(id => !loadedIds.has(id));
+  return entries.concat(
+    await query.where(matchAnyId('id', missingIds)).execute(),
+  );
 }
 
 export async function getPublishedByEntryId(

@@ -57,12 +57,15 @@ export async function loadPlans(
   const paddedRange = padByWindow(range);
 
   const trainees = await listPeopleById(database, user.programId, userIds);
-  const entries = await listEntriesOfUsers(database, userIds, paddedRange);
   const publishedByEntryId = await getPublishedByEntryId(
     database,
     userIds,
     paddedRange,
   );
+  // A trainee's edits can move a published shift out of the range.
+  const entries = await listEntriesOfUsers(database, userIds, paddedRange, [
+    ...publishedByEntryId.keys(),
+  ]);
 
   const converter = new ShiftTimeConverter(user.programTimeZone);
   const shiftsByUserId = groupByUserId(shifts);

@@ -120,6 +120,19 @@ describe.each([
   });
 });
 
+it('does not recreate a shift that edits have moved by months', async () => {
+  const [{ id }] = await publishRows(coordinator, buildRows(-90));
+  await server.database
+    .updateTable('hour_entries')
+    .set(buildEntryBody(resident, { id, status: 'pending' }))
+    .where('id', '=', id)
+    .execute();
+
+  expect(await publishRows(coordinator, buildRows(-90))).toMatchObject([
+    { id },
+  ]);
+});
+
 describe('a scheduled shift that a revised file omits', () => {
   let preview;
 
