@@ -10,6 +10,7 @@ export default defineConfig({
     start: 'start.ts',
     dev: 'server/main.ts',
     e2e: '../e2e/support/server.ts',
+    simulationServer: '../server/test/simulation/instance.ts',
     bench: '../bench/main.ts',
     benchServer: '../bench/servers/main.ts',
   },

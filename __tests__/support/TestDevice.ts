@@ -1,27 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import initSqlJs from 'sql.js';
 import { FAKE_PASSCODE } from '../../dev/fakeApi/fakeData';
 import { FakeServer } from '../../dev/fakeApi/FakeServer';
 import { SessionManager } from '../../src/services/session/SessionManager';
+import { openMemoryDatabase } from './memoryDatabase';
 import TestDateTimePicker from './TestDateTimePicker';
 import { createTestScanServices } from './testScanServices';
 import { createTestNotificationServices } from './testNotificationServices';
 import { createTestFileServices } from './testFileServices';
 import { createTestPasskeyServices } from './testPasskeyServices';
-
-const sqlJs = initSqlJs();
-
-function wrapDatabase(database) {
-  return {
-    execAsync: async sql => database.exec(sql),
-    runAsync: async (sql, params) => database.run(sql, params),
-    getAllAsync: async (sql, params) => {
-      const rows = [];
-      database.each(sql, params, row => rows.push(row));
-      return rows;
-    },
-  };
-}
 
 /** A phone whose real SQLite database and keychain persist across restarts. */
 export class TestDevice {
@@ -61,8 +47,7 @@ export class TestDevice {
   }
 
   static async create(server = new FakeServer(), extraServices = {}) {
-    const { Database } = await sqlJs;
-    return new TestDevice(server, wrapDatabase(new Database()), extraServices);
+    return new TestDevice(server, await openMemoryDatabase(), extraServices);
   }
 
   get session() {
