@@ -1,9 +1,21 @@
+// Unicode normalization does not decompose these characters.
+const BASE_LETTERS: Record<string, string> = {
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  æ: 'ae',
+  '’': "'",
+};
+
 /** Lowercases and strips diacritics, so that "nguyen" matches "Nguyễn". */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(/[đıłøßæ’]/g, letter => BASE_LETTERS[letter])
     .trim();
 }
 

@@ -1,4 +1,3 @@
-export * from '../common/fileFormats';
 export * from './draft';
 export * from './importSchemas';
 export * from './pattern';

@@ -9,6 +9,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DirectoryUnavailableError } from '../adapters/directory';
 import { MailUnavailableError } from '../adapters/mailer';
 import { isTransientDatabaseError } from '../db/errors';
+import { buildMessagePage, sendPage } from '../pages/send-page';
 
 function getFrameworkStatus(error: unknown): number {
   if (error instanceof HttpException) {
@@ -68,6 +69,19 @@ export function sendError(
   const apiError = toApiError(error);
   if (apiError.status >= 500) {
     request.log.error({ err: error }, 'request failed');
+  }
+  // A mangled link is opened by a person in a browser.
+  if (
+    !request.url.startsWith('/api/') &&
+    request.headers.accept?.includes('text/html')
+  ) {
+    const title =
+      apiError.status < 500 ? 'This link is not valid' : 'That did not work';
+    return sendPage(
+      reply,
+      apiError.status,
+      buildMessagePage(title, apiError.message),
+    );
   }
   reply
     .status(apiError.status)

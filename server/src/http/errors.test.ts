@@ -91,3 +91,11 @@ it('keeps personal data and tokens out of the log', async () => {
     expect(log).not.toContain(value);
   }
 });
+
+it('answers a mangled link in a browser with a page', async () => {
+  const { body } = await server.anonymous.get(`/observe/${'a'.repeat(200)}`, {
+    accept: 'text/html',
+  });
+
+  expect(body).toContain('<h1>This link is not valid</h1>');
+});
