@@ -3,6 +3,12 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
+const BUILD_FILES = {
+  android: 'android/app/build.gradle',
+  ios: 'ios/Wardtally.xcodeproj/project.pbxproj',
+};
+const EXPO_CLI_EXPRESSION = /require\.resolve\('@expo\/cli'[^"\\]*/;
+
 function runAutolinking(command, platform) {
   const args = [
     'expo-modules-autolinking',
@@ -26,9 +32,18 @@ function listLinkedPackages(platform) {
   ];
 }
 
+/** Runs the expression with which a release build locates its bundler. */
+function assertExpoCliResolves(platform) {
+  const buildFile = BUILD_FILES[platform];
+  const match = readFileSync(buildFile, 'utf8').match(EXPO_CLI_EXPRESSION);
+  assert.ok(match, `${buildFile} does not resolve @expo/cli`);
+  execFileSync('node', ['--print', match[0]], { cwd: platform });
+}
+
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 for (const platform of ['android', 'ios']) {
+  assertExpoCliResolves(platform);
   const nativePackages = Object.keys(dependencies).filter(name =>
     existsSync(`node_modules/${name}/${platform}`),
   );
