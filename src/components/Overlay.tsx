@@ -1,4 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -30,6 +35,16 @@ interface OverlayProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
+/**
+ * A modal's content unmounts only after iOS has dismissed its view controller.
+ * react-native-modal calls `onModalHide` before that.
+ */
+function DismissalListener({ onDismissed }: { onDismissed(): void }): null {
+  const reportDismissal = useEffectEvent(onDismissed);
+  useEffect(() => () => reportDismissal(), []);
+  return null;
+}
+
 /** The modal under every dialog, sheet and menu. */
 export default function Overlay({
   isVisible,
@@ -59,7 +74,6 @@ export default function Overlay({
       statusBarTranslucent
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
       style={styles.modal}
     >
       <KeyboardAvoidingView
@@ -68,6 +82,7 @@ export default function Overlay({
       >
         {children}
       </KeyboardAvoidingView>
+      {onHidden && <DismissalListener onDismissed={onHidden} />}
     </Modal>
   );
 }
