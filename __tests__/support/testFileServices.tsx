@@ -3,5 +3,6 @@ export function createTestFileServices() {
   return {
     pickFile: jest.fn(async () => undefined),
     saveAndOpenFile: jest.fn(async () => undefined),
+    deleteCachedFiles: jest.fn(async () => undefined),
   };
 }

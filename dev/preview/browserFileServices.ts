@@ -28,4 +28,7 @@ export const browserFileServices: FileServices = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  // In a browser, the app keeps no copy of a file.
+  deleteCachedFiles: () => Promise.resolve(),
 };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import Logo from '../../components/Logo';
 import { colors } from '../../config/theme';
-import { useClearReminderOnSignOut } from '../../hooks/notifications/useClearReminderOnSignOut';
+import { useClearDeviceOnSignOut } from '../../hooks/useClearDeviceOnSignOut';
 import {
   SessionContext,
   SessionManagerContext,
@@ -16,7 +16,7 @@ import AppNavigator from './AppNavigator';
 
 function SessionContent(): ReactElement {
   const { session, hasExpired } = useStore(useSessionManager().state);
-  useClearReminderOnSignOut();
+  useClearDeviceOnSignOut();
   if (!session) {
     return <SignInScreen hasExpired={hasExpired} />;
   }

@@ -27,4 +27,6 @@ export interface FileServices {
   pickFile(formats: readonly FileFormat[]): Promise<PickedFile | undefined>;
   /** Opens the file in the system's viewer, from which it can be kept or shared. */
   saveAndOpenFile(file: DownloadedFile): Promise<void>;
+  /** Deletes the app's copies of picked and downloaded files. */
+  deleteCachedFiles(): Promise<void>;
 }

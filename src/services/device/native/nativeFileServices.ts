@@ -11,6 +11,7 @@ import {
   FILE_MIME_TYPES,
   type FileFormat,
 } from '@wardtally/domain';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { DownloadedFile, FileServices, PickedFile } from '../fileServices';
@@ -18,6 +19,10 @@ import type { DownloadedFile, FileServices, PickedFile } from '../fileServices';
 // Hermes has this global, but React Native's types omit it.
 declare function btoa(binaryText: string): string;
 
+const { android, fs, ios } = ReactNativeBlobUtil;
+
+// The cache needs no storage permission and stays out of device backups.
+const FILES_DIRECTORY = `${fs.dirs.CacheDir}/session-files`;
 const NO_VIEWER_ERROR_CODE = 'ENOAPP';
 const TSV_TYPE =
   Platform.OS === 'ios'
@@ -40,6 +45,17 @@ function ignoreCancellation(error: unknown): undefined {
     throw error;
   }
   return undefined;
+}
+
+/** Returns the file's new URI. */
+async function moveToFilesDirectory(uri: string): Promise<string> {
+  const sourcePath = decodeURIComponent(uri.replace('file://', ''));
+  const fileName = sourcePath.slice(sourcePath.lastIndexOf('/') + 1);
+  // Two picked files can have the same name.
+  const directory = `${FILES_DIRECTORY}/${randomUUID()}`;
+  await fs.mkdir(directory);
+  await fs.mv(sourcePath, `${directory}/${fileName}`);
+  return `file://${encodeURI(directory)}/${encodeURIComponent(fileName)}`;
 }
 
 async function pickFile(
@@ -65,7 +81,7 @@ async function pickFile(
     name,
     sizeBytes: document.size ?? undefined,
     content: {
-      uri: copy.localUri,
+      uri: await moveToFilesDirectory(copy.localUri),
       name,
       type: document.type ?? 'application/octet-stream',
     },
@@ -87,7 +103,7 @@ async function openOnAndroid(
   mimeType: string,
 ): Promise<void> {
   try {
-    await ReactNativeBlobUtil.android.actionViewIntent(path, mimeType);
+    await android.actionViewIntent(path, mimeType);
   } catch (error) {
     if (!hasErrorCode(error, NO_VIEWER_ERROR_CODE)) {
       throw error;
@@ -105,10 +121,8 @@ async function saveAndOpenFile({
   format,
   content,
 }: DownloadedFile): Promise<void> {
-  const { fs, ios } = ReactNativeBlobUtil;
   const fileName = buildFileName(baseName, format);
-  // The cache needs no storage permission and stays out of device backups.
-  const path = `${fs.dirs.CacheDir}/${fileName}`;
+  const path = `${FILES_DIRECTORY}/${fileName}`;
   await fs.writeFile(path, encodeBase64(content), 'base64');
   if (Platform.OS === 'ios') {
     await ios.openDocument(path);
@@ -117,4 +131,14 @@ async function saveAndOpenFile({
   }
 }
 
-export const nativeFileServices: FileServices = { pickFile, saveAndOpenFile };
+async function deleteCachedFiles(): Promise<void> {
+  if (await fs.exists(FILES_DIRECTORY)) {
+    await fs.unlink(FILES_DIRECTORY);
+  }
+}
+
+export const nativeFileServices: FileServices = {
+  pickFile,
+  saveAndOpenFile,
+  deleteCachedFiles,
+};
