@@ -92,3 +92,16 @@ it('opens from the cache with queued changes after a cold start offline', async 
   expect(yesterday.getByText('Approved')).toBeOnTheScreen();
   expect(yesterday.getByText('Waiting to sync')).toBeOnTheScreen();
 });
+
+it('"Worked as scheduled" omits a shift that overlaps logged hours', async () => {
+  seedScheduledShift(device, buildFields(-2));
+  seedScheduledShift(device, buildFields(-1));
+  seedEntry(device, buildFields(-1, '00:00', '12:00'));
+  await openHours();
+
+  await pressControl('Worked as scheduled');
+
+  expect(
+    screen.getByRole('button', { name: 'Approve 1 shift' }),
+  ).toBeOnTheScreen();
+});

@@ -23,7 +23,7 @@ import { buildRuleContext } from '../../src/services/hours/hourRequests';
 import type { FakeConnection } from './types';
 
 export class FakeHours {
-  private readonly entriesById = new Map<string, HourEntry>();
+  readonly entriesById = new Map<string, HourEntry>();
   private readonly leaveDatesByUserId = new Map<string, string[]>();
   /** Newest first. */
   private readonly explanations: ViolationExplanation[] = [];

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  ApiError,
   getDurationError,
   hasSameHourFields,
   hourFieldsSchema,
   pickHourFields,
-  VERSION_CONFLICT,
   type HourEntry,
   type HourFields,
   type HourStatusAction,
@@ -20,6 +18,7 @@ import {
   buildStatusRequest,
 } from '../../services/hours/hourRequests';
 import { forecastViolations } from '../../services/hours/forecastViolations';
+import { updateEntryKind } from '../../services/hours/hourOutboxKinds';
 import { buildDefaultFields } from '../../services/hours/shiftPresets';
 import { findFailedItem, isRejected } from '../../services/outbox/items';
 import type { OutboxItem, OutboxRequest } from '../../services/outbox/types';
@@ -30,6 +29,7 @@ import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOutboxItems } from '../useOutboxItems';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
+import { useVersionConflict } from '../useVersionConflict';
 import type { HoursData } from './useHours';
 
 export type EditorCommand =
@@ -72,12 +72,11 @@ export function useEntryEditor(
   const savedEntry = hours.entries.find(entry => entry.id === entryId);
 
   // Writes are based on the version that was opened, until the trainee has been
-  // shown that it changed.
+  // shown that the server does not hold it.
   const [openedEntry] = useState(savedEntry);
-  const [hasConflict, setHasConflict] = useState(
-    failedItem?.failure?.code === VERSION_CONFLICT,
-  );
-  const baseEntry = hasConflict || !savedEntry ? savedEntry : openedEntry;
+  const conflict = useVersionConflict(failedItem);
+  const baseEntry =
+    conflict.isBaseStale || !savedEntry ? savedEntry : openedEntry;
 
   const [initialFields] = useState(() => {
     const row = hours.rows.find(({ entry }) => entry.id === entryId);
@@ -122,18 +121,17 @@ export function useEntryEditor(
         await outbox.submitRequests(requests),
         SUCCESS_MESSAGES[name],
       );
-    } else if (failedItem && isRejected(failedItem)) {
+    } else if (
+      failedItem?.kind === updateEntryKind.name &&
+      isRejected(failedItem)
+    ) {
       // The form was changed back to the saved values.
       await outbox.discardItem(failedItem.id);
     }
     discardGuard.leaveScreen();
   }
 
-  const command = useAsyncAction(runCommand, error => {
-    if (error instanceof ApiError && error.code === VERSION_CONFLICT) {
-      setHasConflict(true);
-    }
-  });
+  const command = useAsyncAction(runCommand, conflict.recordError);
 
   return {
     fields,
@@ -145,7 +143,7 @@ export function useEntryEditor(
     locationError: form.formState.errors.locationId && 'Choose a location.',
     forecast: forecastViolations(entryId, fields, hours.entries),
     savedEntry,
-    hasConflict,
+    hasConflict: conflict.hasConflict,
     failedItem,
     command,
     discardGuard,

@@ -2,8 +2,10 @@ import {
   findUpcomingViolations,
   formatCount,
   getVisibleRange,
+  hasOverlap,
   isApprovalExpiring,
   isBatchApprovable,
+  isCounted,
   listDates,
   type BatchStatus,
   type HourEntry,
@@ -74,7 +76,17 @@ export function useHoursList(): HoursList {
     rows
       .filter(row => row.syncState?.status !== 'failed')
       .map(row => row.entry)
-      .filter(entry => isBatchApprovable(entry, status, today));
+      .filter(entry => isBatchApprovable(entry, status, today))
+      // A shift that overlaps logged hours must be corrected on its own.
+      .filter(
+        entry =>
+          !entries.some(
+            other =>
+              other.id !== entry.id &&
+              isCounted(other) &&
+              hasOverlap(other, entry),
+          ),
+      );
   const batches = {
     pending: listBatch('pending'),
     scheduled: listBatch('scheduled'),

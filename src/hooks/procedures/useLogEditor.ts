@@ -1,10 +1,8 @@
-import {
-  ApiError,
-  VERSION_CONFLICT,
-  type Catalog,
-  type LogField,
-  type ProcedureLog,
-  type ProcedureLogInput,
+import type {
+  Catalog,
+  LogField,
+  ProcedureLog,
+  ProcedureLogInput,
 } from '@wardtally/domain';
 import { useState } from 'react';
 import { CATALOG_QUERY_KEY } from '../../services/catalog';
@@ -27,6 +25,7 @@ import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
+import { useVersionConflict } from '../useVersionConflict';
 import type { LogDetail } from './useLogDetail';
 import { useRecentLogs } from './useLogOverview';
 
@@ -69,9 +68,7 @@ export function useLogEditor({
       preset ?? { locationId: recentLogs.at(0)?.locationId },
     ),
   );
-  const [hasConflict, setHasConflict] = useState(
-    failedItem?.failure?.code === VERSION_CONFLICT,
-  );
+  const conflict = useVersionConflict(failedItem);
 
   // The form follows the latest log until the first change. From then on it is
   // based on that version, until the trainee has been shown a conflict.
@@ -81,7 +78,8 @@ export function useLogEditor({
   }>();
   const draft =
     edit?.draft ?? (log ? buildDraftFromLog(catalog, log) : newDraft);
-  const baseLog = edit && savedLog && !hasConflict ? edit.baseLog : savedLog;
+  const baseLog =
+    edit && savedLog && !conflict.isBaseStale ? edit.baseLog : savedLog;
   const isDirty = edit !== undefined;
   const discardGuard = useDiscardGuard(isDirty);
   const fieldSet = log
@@ -121,12 +119,9 @@ export function useLogEditor({
   }
 
   const submit = useAsyncAction(submitDraft, error => {
-    if (error instanceof ApiError && error.code === VERSION_CONFLICT) {
-      setHasConflict(true);
-    } else {
-      // The form offered a choice that was refused, so the catalog may be stale.
-      queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY });
-    }
+    conflict.recordError(error);
+    // The form may have offered a choice from a stale catalog.
+    queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY });
   });
 
   return {
@@ -139,7 +134,7 @@ export function useLogEditor({
     definitions: fieldSet.fields,
     recentLogs,
     validation,
-    hasConflict,
+    hasConflict: conflict.hasConflict,
     submit,
     discardGuard,
   };

@@ -77,15 +77,27 @@ export function projectEntries(
   return applyItems(cachedEntries, listApplicableItems(items), userId);
 }
 
+/**
+ * A failed action is shown on the hours that it was taken on, because the
+ * server may have changed or removed the entry since.
+ */
+function expandFailedItem(item: OutboxItem): OutboxItem[] {
+  const kind = updateEntryKind.name;
+  if (item.failure && isItemOfKind(item, changeStatusKind)) {
+    return [{ ...item, kind, payload: item.payload.fields }, item];
+  }
+  return item.failure && isItemOfKind(item, deleteEntryKind)
+    ? [{ ...item, kind }]
+    : [item];
+}
+
 /** Unlike projectEntries, keeps rejected input and failed deletions visible. */
 export function buildHourRows(
   cachedEntries: readonly HourEntry[],
   items: readonly OutboxItem[],
   userId: string,
 ): HourRow[] {
-  const visibleItems = items.filter(
-    item => !(item.failure && isItemOfKind(item, deleteEntryKind)),
-  );
+  const visibleItems = items.flatMap(expandFailedItem);
   return applyItems(cachedEntries, visibleItems, userId).map(entry => ({
     entry,
     syncState: getSyncState(items, entry.id),
