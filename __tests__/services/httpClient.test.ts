@@ -105,3 +105,21 @@ it('sends the key, time zone and age of a queued write', async () => {
     'queued-seconds': '90',
   });
 });
+
+it('adds the time spent refreshing to the age of a queued write', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(0);
+  respondToCall = () => UNAUTHENTICATED;
+  respondToRefresh = () => {
+    now.mockReturnValue(600_000);
+    return REFRESHED;
+  };
+
+  await api.hours
+    .deleteEntry(
+      { id: 'entry-1', version: 1 },
+      { idempotencyKey: 'key-1', queuedSeconds: 5 },
+    )
+    .catch(() => now.mockRestore());
+
+  expect(requests.at(-1).headers['queued-seconds']).toBe('605');
+});

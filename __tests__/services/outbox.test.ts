@@ -80,6 +80,20 @@ describe('with a connection', () => {
     expect(await outcome).toBe('queued');
   });
 
+  it('does not cancel the first fetch of a list', async () => {
+    const { queryClient } = device.session;
+    const queryKey = ['hours', 'entries'];
+    queryClient.prefetchQuery({
+      queryKey,
+      queryFn: () => new Promise(resolve => setTimeout(resolve, 100, [])),
+    });
+
+    submitRequests(buildCreate());
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(queryClient.getQueryData(queryKey)).toMatchObject([buildFields()]);
+  });
+
   it('sends nothing that SQLite failed to store', async () => {
     jest
       .spyOn(device.sqlite, 'runAsync')

@@ -26,12 +26,18 @@ export function getHourEntry(id: string, context: HourRuleContext): HourEntry {
   return entry;
 }
 
-/** A scheduled shift blocks a save only if the trainee is able to edit it. */
-function listBlockingEntries({ entries, today }: HourRuleContext): HourEntry[] {
+/** A scheduled shift blocks a save only if the trainee could and can edit it. */
+function listBlockingEntries({
+  entries,
+  today,
+  arrivalDate,
+}: HourRuleContext): HourEntry[] {
   return entries.filter(
     entry =>
       isCounted(entry) ||
-      (entry.status === 'scheduled' && isDateEditable(entry.date, today)),
+      (entry.status === 'scheduled' &&
+        isDateEditable(entry.date, today) &&
+        isDateEditable(entry.date, arrivalDate)),
   );
 }
 

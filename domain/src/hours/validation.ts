@@ -20,6 +20,8 @@ export interface HourRuleContext {
   now: string;
   /** The device's local date when the change was saved. */
   today: string;
+  /** The device's local date now; later than `today` for a queued change. */
+  arrivalDate: string;
   /** The user's entries; must include all that the change could overlap. */
   entries: readonly HourEntry[];
   /** Converts an ISO instant to the device's time zone. */

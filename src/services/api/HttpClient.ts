@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import type { DownloadedFile, PickedFile } from '../device/fileServices';
 import { getDeviceTimeZone } from '../deviceTime';
 import { NetworkError } from '../errors';
-import { addAuthInterceptors } from './authInterceptors';
+import { addAuthInterceptors, AGE_HEADER } from './authInterceptors';
 import type { TokenProvider, WriteMetadata } from './types';
 
 // The Expo runtime installs this global, but React Native's types omit it.
@@ -134,7 +134,7 @@ export class HttpClient {
         responseType,
         headers: {
           'Idempotency-Key': metadata?.idempotencyKey,
-          'Queued-Seconds': metadata?.queuedSeconds,
+          [AGE_HEADER]: metadata?.queuedSeconds,
           'Time-Zone': metadata?.timeZone ?? getDeviceTimeZone(),
         },
       })

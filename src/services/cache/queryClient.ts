@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { MINUTE_MS, SECOND_MS } from '@wardtally/domain';
 
 /** Spread into the options of a query that must not be stored in SQLite. */
@@ -17,4 +17,23 @@ export function createQueryClient(): QueryClient {
       },
     },
   });
+}
+
+function hasData(query: Query): boolean {
+  return query.state.data !== undefined;
+}
+
+/**
+ * Call before updating the cache, which a fetch in progress would overwrite.
+ * A refetch is cancelled. A first fetch is awaited, since nothing replaces it.
+ */
+export async function settleActiveFetches(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): Promise<void> {
+  await queryClient.refetchQueries(
+    { queryKey, fetchStatus: 'fetching', predicate: query => !hasData(query) },
+    { cancelRefetch: false },
+  );
+  await queryClient.cancelQueries({ queryKey, predicate: hasData });
 }

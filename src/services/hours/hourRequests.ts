@@ -40,6 +40,7 @@ export function buildRuleContext(
     entries,
     now: new Date().toISOString(),
     today: getDeviceDate(),
+    arrivalDate: getDeviceDate(),
     toLocal: toDeviceLocal,
   };
 }

@@ -2,6 +2,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { ApiError, MINUTE_MS, SECOND_MS } from '@wardtally/domain';
 import type { Api } from '../api';
 import type { WriteMetadata } from '../api/types';
+import { settleActiveFetches } from '../cache/queryClient';
 import { toError } from '../errors';
 import { findNextItem, rebaseItems } from './items';
 import { getOutboxKind } from './kinds';
@@ -117,8 +118,7 @@ export class OutboxSender {
   private async completeItem(item: OutboxItem, result: unknown): Promise<void> {
     const { queryClient, createId } = this.dependencies;
     const kind = getOutboxKind(item.kind);
-    // A fetch that began before the write would overwrite the updated cache.
-    await queryClient.cancelQueries({ queryKey: kind.queryKey });
+    await settleActiveFetches(queryClient, kind.queryKey);
     // SQLite writes are serialized, so the cache is stored before the item is removed.
     kind.updateCache(queryClient, result);
 

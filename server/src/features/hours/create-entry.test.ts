@@ -187,6 +187,15 @@ describe('overlap', () => {
     ).toBe(201);
   });
 
+  it('ignores a scheduled shift that left the window while the write was queued', async () => {
+    await insertScheduledShift(server, resident, -14);
+    const headers = { 'Queued-Seconds': String(DAY_SECONDS) };
+
+    expect(
+      (await postEntry(resident, { dayOffset: -14 }, headers)).status,
+    ).toBe(201);
+  });
+
   it('is forbidden by the database itself', async () => {
     const entry = { date: TODAY, startTime: '07:00', endTime: '19:00' };
 

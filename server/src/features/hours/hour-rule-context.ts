@@ -53,6 +53,7 @@ export async function loadHourRuleContext(
     userId: user.id,
     now: now.toISOString(),
     today,
+    arrivalDate: toLocalDateTime(now, timeZone).date,
     loadedFrom,
     // An error message must not disclose a shift beyond the visible range.
     entries: [
