@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   addDays,
+  assumeScheduleWorked,
   findCautions,
   findUpcomingViolations,
   findViolations,
@@ -141,6 +142,18 @@ describe('outlook', () => {
       { from: '2027-01-01', to: '2027-01-07', hours: 60 },
       { from: '2027-01-08', to: '2027-01-14', hours: 30 },
     ]);
+  });
+
+  it('counts once the time in which logged hours overlap a scheduled shift', () => {
+    const entries = [buildEntry(0, 7, 26), buildEntry(1, 7, 12, 'scheduled')];
+
+    expect(findUpcomingViolations(entries, FIRST_DATE)).toMatchObject([
+      { rule: 'continuous_24_4', measured: 36 },
+    ]);
+    expect(
+      getWindowTotals(assumeScheduleWorked(entries), '2027-01-05')
+        .meanWeeklyHours,
+    ).toBe(9);
   });
 
   it('forecasts a short rest before a scheduled shift', () => {

@@ -32,18 +32,36 @@ export function listWeeklyHours(
   });
 }
 
-/** Counts each scheduled shift as worked, unless logged hours replace it. */
+/** Returns the parts of `entry` before and after `logged`. */
+function subtractInterval(entry: DutyEntry, logged: DutyEntry): DutyEntry[] {
+  if (!hasOverlap(entry, logged)) {
+    return [entry];
+  }
+  return [
+    { ...entry, end: logged.start },
+    { ...entry, start: logged.end },
+  ].filter(part => getDurationMs(part) > 0);
+}
+
+/** Counts as worked the part of each scheduled shift that is not logged already. */
 export function assumeScheduleWorked(
   entries: readonly DutyEntry[],
 ): DutyEntry[] {
   const countedEntries = entries.filter(isCounted);
+  const lastLoggedMs = Math.max(
+    ...countedEntries.map(entry => Date.parse(entry.end)),
+  );
   const assumedEntries = entries
-    .filter(
-      entry =>
-        entry.status === 'scheduled' &&
-        !countedEntries.some(counted => hasOverlap(counted, entry)),
-    )
-    .map((entry): DutyEntry => ({ ...entry, status: 'pending' }));
+    .filter(entry => entry.status === 'scheduled')
+    .flatMap(entry => {
+      let parts: DutyEntry[] = [{ ...entry, status: 'pending' }];
+      if (Date.parse(entry.start) < lastLoggedMs) {
+        for (const logged of countedEntries) {
+          parts = parts.flatMap(part => subtractInterval(part, logged));
+        }
+      }
+      return parts;
+    });
   return [...countedEntries, ...assumedEntries];
 }
 

@@ -1,12 +1,13 @@
-import { findViolations, isSameViolation, type Violation } from '../dutyHours';
+import {
+  assumeScheduleWorked,
+  findViolations,
+  isSameViolation,
+  type Violation,
+} from '../dutyHours';
 import type { HourEntry } from '../hours';
 
 function findViolationsIfWorked(entries: readonly HourEntry[]): Violation[] {
-  return findViolations(
-    entries.map(entry =>
-      entry.status === 'scheduled' ? { ...entry, status: 'approved' } : entry,
-    ),
-  );
+  return findViolations(assumeScheduleWorked(entries));
 }
 
 /**

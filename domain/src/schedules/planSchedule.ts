@@ -110,8 +110,10 @@ export function planSchedule(
   const matchedIds = new Set(
     [...matches.values()].map(({ entry }) => entry.id),
   );
+  // An unreadable row could be any shift, so none is known to be omitted.
+  const isWholeFile = draft.source === 'file' && !draft.unreadableRows?.length;
   const isOmitted = (entry: HourEntry): boolean =>
-    draft.source === 'file' &&
+    isWholeFile &&
     entry.status === 'scheduled' &&
     isDateInRange(entry.date, range) &&
     !matchedIds.has(entry.id);

@@ -151,6 +151,22 @@ describe('a scheduled shift that a revised file omits', () => {
     expect(await listShifts(coordinator)).toHaveLength(5);
   });
 
+  it('is not withdrawn while the file has an unreadable row', async () => {
+    const rows = [
+      ...buildRows(-2, 2),
+      buildRow(resident, 1).replace('Main', 'Mian'),
+    ];
+    const { body } = await correctPreview(
+      coordinator,
+      await previewRows(coordinator, rows),
+      { kind: 'withdraw_omitted', isEnabled: true },
+    );
+
+    await publishPreview(coordinator, body);
+
+    expect(await listShifts(coordinator)).toHaveLength(5);
+  });
+
   it('is withdrawn on request, unless it is approved or outside the file’s dates', async () => {
     const { body } = await correctPreview(coordinator, preview, {
       kind: 'withdraw_omitted',
