@@ -60,8 +60,20 @@ export class DraftStore {
     this.state.setState(drafts => new Map(drafts).set(key, answers), true);
   }
 
-  async deleteDraft(evaluation: Evaluation): Promise<void> {
-    const key = getDraftKey(evaluation);
+  deleteDraft(evaluation: Evaluation): Promise<void> {
+    return this.deleteKey(getDraftKey(evaluation));
+  }
+
+  async deleteDraftsExcept(evaluations: readonly Evaluation[]): Promise<void> {
+    const keptKeys = evaluations.map(getDraftKey);
+    for (const key of this.state.getState().keys()) {
+      if (!keptKeys.includes(key)) {
+        await this.deleteKey(key);
+      }
+    }
+  }
+
+  private async deleteKey(key: string): Promise<void> {
     await this.database.runStatement(
       'delete from drafts where ownerId = ? and key = ?',
       [this.ownerId, key],

@@ -92,5 +92,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (id, "evaluationId")
     );
     create index on evaluation_aliases ("evaluationId");
+
+    -- Kept so that answers saved offline before the withdrawal still arrive.
+    create table withdrawn_evaluations (
+      id uuid not null,
+      "withdrawnAt" timestamptz(3) not null,
+      evaluation jsonb not null
+    );
+    create index on withdrawn_evaluations (id);
   `.execute(database);
 }

@@ -5,6 +5,7 @@ import {
 import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { Queryable } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { withdrawOpenEvaluations } from './withdrawals.queries';
 
 function selectAssignments(
   database: Queryable,
@@ -102,12 +103,9 @@ export async function markAssignmentReminded(
 export async function deleteAssignment(
   transaction: Queryable,
   id: string,
+  now: Date,
 ): Promise<void> {
-  await transaction
-    .deleteFrom('evaluations')
-    .where('assignmentId', '=', id)
-    .where('status', '=', 'assigned')
-    .execute();
+  await withdrawOpenEvaluations(transaction, 'assignmentId', id, now);
   await transaction
     .deleteFrom('evaluation_assignments')
     .where('id', '=', id)

@@ -167,7 +167,7 @@ export class EvaluationAssignmentsService {
     return this.writes.runWrite(context, async write => {
       const { transaction } = write;
       const before = await getAssignmentForUpdate(transaction, programId, id);
-      await deleteAssignment(transaction, id);
+      await deleteAssignment(transaction, id, context.now);
       write.recordChange({
         action: 'evaluation_assignment.withdraw',
         recordId: id,

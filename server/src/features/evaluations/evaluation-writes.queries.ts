@@ -62,10 +62,3 @@ export async function updateEvaluation(
     .where('id', '=', id)
     .execute();
 }
-
-export async function deleteEvaluation(
-  database: Queryable,
-  id: string,
-): Promise<void> {
-  await database.deleteFrom('evaluations').where('id', '=', id).execute();
-}

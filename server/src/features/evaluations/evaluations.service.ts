@@ -29,7 +29,6 @@ import {
   getEvaluationForUpdate,
 } from './evaluation-reads.queries';
 import {
-  deleteEvaluation,
   insertEvaluationAlias,
   insertOpenEvaluations,
   updateEvaluation,
@@ -37,6 +36,10 @@ import {
 import { getForm, getQuestionSet } from './forms.queries';
 import { listParticipants } from './participants.queries';
 import { saveCompletion } from './save-completion';
+import {
+  restoreWithdrawnEvaluation,
+  withdrawOpenEvaluations,
+} from './withdrawals.queries';
 
 function getSaveTime(context: RequestContext): string {
   return getEffectiveTime(context, MAX_EVALUATION_QUEUE_AGE_MS).toISOString();
@@ -144,11 +147,14 @@ export class EvaluationsService {
   ): Promise<Evaluation> {
     const { user } = context;
     return this.writes.runWrite(context, async write => {
+      const savedAt = getSaveTime(context);
+      // Rolled back if any check below fails.
+      await restoreWithdrawnEvaluation(write.transaction, id, savedAt);
       const before = await getEvaluationForUpdate(write.transaction, user, id);
       if (before.evaluatorId !== user.id) {
         throw createNotFoundError('evaluation');
       }
-      const after = completeEvaluation(before, answers, getSaveTime(context));
+      const after = completeEvaluation(before, answers, savedAt);
       await saveCompletion(write.transaction, user.programId, after);
       auditEvaluation(write, 'complete', after);
       return after;
@@ -173,7 +179,12 @@ export class EvaluationsService {
     return this.writes.runWrite(context, async write => {
       const before = await getEvaluationForUpdate(write.transaction, user, id);
       assertEvaluationWithdrawable(user, before);
-      await deleteEvaluation(write.transaction, before.id);
+      await withdrawOpenEvaluations(
+        write.transaction,
+        'id',
+        before.id,
+        context.now,
+      );
       auditEvaluation(write, 'withdraw', before);
       return before;
     });
