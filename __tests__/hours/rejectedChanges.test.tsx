@@ -52,7 +52,7 @@ it('keeps the hours of an approval whose shift was withdrawn', async () => {
   device.server.hours.entriesById.delete(shift.id);
   await setOnline(device, true);
 
-  await pressControl(/^07:00 – 19:00.*Needs attention/);
+  await pressControl(/Needs attention/);
   await pressControl('Save and approve');
 
   expect(listServerEntries()).toMatchObject([

@@ -31,9 +31,9 @@ export async function settleActiveFetches(
   queryClient: QueryClient,
   queryKey: QueryKey,
 ): Promise<void> {
-  await queryClient.refetchQueries(
-    { queryKey, fetchStatus: 'fetching', predicate: query => !hasData(query) },
-    { cancelRefetch: false },
-  );
+  const emptyQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, predicate: query => !hasData(query) });
+  await Promise.allSettled(emptyQueries.map(query => query.promise));
   await queryClient.cancelQueries({ queryKey, predicate: hasData });
 }
