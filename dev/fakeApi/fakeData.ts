@@ -15,6 +15,7 @@ const department = {
   programId: createFakeId(1),
   name: 'General Surgery',
   retired: false,
+  version: 1,
 };
 
 export const FAKE_USERS: User[] = SAMPLE_PEOPLE.map(
@@ -37,6 +38,7 @@ export function createFakeCatalog(): Catalog {
     name,
     departmentId: department.id,
     retired: false,
+    version: 1,
   }));
   return {
     departments: [department],

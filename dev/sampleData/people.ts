@@ -66,3 +66,11 @@ export const SAMPLE_PEOPLE = Object.entries<SamplePerson>(people).map(
     email: `${login}@example.org`,
   }),
 );
+
+/** In the directory but in no program, so that a coordinator can add them. */
+export const UNENROLLED_PEOPLE = [
+  { email: 'new.resident@example.org', fullName: 'Imani Brooks' },
+  { email: 'new.fellow@example.org', fullName: 'Tomás Herrera' },
+  { email: 'new.student@example.org', fullName: 'Mei Tanaka' },
+  { email: 'new.faculty@example.org', fullName: 'Samuel Abrams' },
+];

@@ -1,4 +1,5 @@
 import { exitWithError } from '../exitWithError';
+import { UNENROLLED_PEOPLE } from '../sampleData/people';
 import { PREVIEW_PORT } from '../settings';
 import { createDevConfig, SMS_GATEWAY_ADDRESS } from './devConfig';
 import { SampleDirectory } from './SampleDirectory';
@@ -10,11 +11,9 @@ async function startWithSampleDirectory(): Promise<void> {
     SMS_GATEWAY_ADDRESS,
     ...process.env,
   });
-  await startDevServer(
-    config,
-    new SampleDirectory(),
-    `http://localhost:${PREVIEW_PORT}`,
-  );
+  const directory = new SampleDirectory();
+  UNENROLLED_PEOPLE.forEach(person => directory.addAccount(person));
+  await startDevServer(config, directory, `http://localhost:${PREVIEW_PORT}`);
   console.log(`API listening on http://${config.HOST}:${config.PORT}/api`);
 }
 

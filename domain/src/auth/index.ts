@@ -1,4 +1,5 @@
 export * from './devices';
+export * from './emailList';
 export * from './enrolment';
 export * from './errors';
 export * from './passkeys';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../auth';
-import { idSchema } from '../common';
+import { idSchema, versionSchema } from '../common';
 import { procedureCatalogSchema } from '../procedures';
 import { evaluationCatalogSchema } from '../evaluations';
 import { observationCatalogSchema } from '../observations';
@@ -10,6 +10,7 @@ export const departmentSchema = z.object({
   name: z.string(),
   programId: idSchema,
   retired: z.boolean(),
+  version: versionSchema,
 });
 export type Department = z.infer<typeof departmentSchema>;
 
@@ -19,6 +20,7 @@ export const locationSchema = z.object({
   name: z.string(),
   departmentId: idSchema,
   retired: z.boolean(),
+  version: versionSchema,
 });
 export type Location = z.infer<typeof locationSchema>;
 

@@ -1,1 +1,4 @@
-export {};
+export * from './catalogEntries';
+export * from './memberships';
+export * from './status';
+export * from './waitingWork';

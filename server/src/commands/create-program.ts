@@ -1,13 +1,16 @@
-import { createTextSchema, emailSchema } from '@wardtally/domain';
+import {
+  createTextSchema,
+  emailSchema,
+  MAX_CATALOG_NAME_LENGTH,
+} from '@wardtally/domain';
 import { z } from 'zod';
 import { SystemClock } from '../adapters/clock';
-import type { DirectoryAccount } from '../adapters/directory';
 import { LdapDirectory } from '../adapters/ldap-directory';
-import { createPool, Database, type Queryable } from '../db/database';
+import { createPool, Database } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
-import { insertMember } from '../features/members/enrolment.queries';
 import { parseProductionConfig } from '../production-config';
 import { timeZoneSchema } from '../time-zones';
+import { insertProgram } from './insert-program';
 import { parseOptions } from './parse-options';
 
 const OPTIONS = {
@@ -18,7 +21,10 @@ const OPTIONS = {
   location: { type: 'string', multiple: true },
 } as const;
 
-const nameSchema = createTextSchema(100).min(1, 'must not be empty');
+const nameSchema = createTextSchema(MAX_CATALOG_NAME_LENGTH).min(
+  1,
+  'must not be empty',
+);
 
 const optionsSchema = z.object({
   name: nameSchema,
@@ -27,40 +33,6 @@ const optionsSchema = z.object({
   department: nameSchema.optional(),
   location: z.array(nameSchema).default([]),
 });
-type ProgramOptions = z.infer<typeof optionsSchema>;
-
-async function insertProgram(
-  transaction: Queryable,
-  options: ProgramOptions,
-  coordinator: DirectoryAccount,
-): Promise<void> {
-  const { id: programId } = await transaction
-    .insertInto('programs')
-    .values({ name: options.name, timeZone: options['time-zone'] })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const { id: departmentId } = await transaction
-    .insertInto('departments')
-    .values({ programId, name: options.department ?? options.name })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  for (const name of new Set(options.location)) {
-    await transaction
-      .insertInto('locations')
-      .values({ programId, departmentId, name })
-      .execute();
-  }
-  const member = await insertMember(transaction, coordinator, {
-    programId,
-    role: 'coordinator',
-    homeDepartmentId: departmentId,
-  });
-  if (!member) {
-    throw new Error(
-      `--coordinator: ${options.coordinator} is already in a program`,
-    );
-  }
-}
 
 /** Creates a program with its first department and coordinator, or nothing. */
 export async function createProgram(args: string[]): Promise<void> {
@@ -74,11 +46,17 @@ export async function createProgram(args: string[]): Promise<void> {
     );
   }
 
+  const program = {
+    name: options.name,
+    timeZone: options['time-zone'],
+    departmentName: options.department ?? options.name,
+    locationNames: options.location,
+  };
   await migrateDatabase(config.DATABASE_URL);
   const pool = createPool(config.DATABASE_URL);
   await new Database(pool)
     .transaction()
-    .execute(transaction => insertProgram(transaction, options, coordinator))
+    .execute(transaction => insertProgram(transaction, program, coordinator))
     .finally(() => pool.end());
   console.log(
     `Created ${options.name}. ${coordinator.fullName} can now sign in as ${coordinator.email}.`,

@@ -3,6 +3,7 @@ import type { Generated } from 'kysely';
 import type { PasskeysTables } from '../passkeys/passkeys.tables';
 
 export interface AuthTables extends PasskeysTables {
+  /** One row per person and program, of which at most one is active. */
   users: {
     id: Generated<string>;
     directoryId: string;
@@ -13,6 +14,7 @@ export interface AuthTables extends PasskeysTables {
     homeDepartmentId: string;
     lastActiveAt: string | null;
     deactivatedAt: string | null;
+    version: Generated<number>;
   };
   passcodes: {
     userId: string;

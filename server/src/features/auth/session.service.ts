@@ -88,7 +88,8 @@ export class SessionService {
       return undefined;
     }
     const user = await findActiveUser(this.database, session.directoryId);
-    if (!user) {
+    // The person may since have become a user of another program.
+    if (user?.id !== session.userId) {
       return undefined;
     }
     const refreshToken = generateRefreshToken();

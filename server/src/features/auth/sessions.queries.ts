@@ -17,6 +17,7 @@ export interface RefreshTokenSession {
   sessionId: string;
   tokenHash: string;
   parentHash: string | null;
+  userId: string;
   directoryId: string;
   directoryCheckedAt: string;
   lastActiveAt: string;
@@ -57,6 +58,7 @@ export function findSessionByTokenHash(
       'refresh_tokens.sessionId',
       'refresh_tokens.hash as tokenHash',
       'refresh_tokens.parentHash',
+      'sessions.userId',
       'users.directoryId',
       'sessions.directoryCheckedAt',
       'sessions.lastActiveAt',

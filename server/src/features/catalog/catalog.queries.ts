@@ -6,7 +6,9 @@ import {
 } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
 
-const LOCATION_COLUMNS = ['id', 'name', 'departmentId', 'retired'] as const;
+const ENTRY_COLUMNS = ['id', 'name', 'retired', 'version'] as const;
+const DEPARTMENT_COLUMNS = [...ENTRY_COLUMNS, 'programId'] as const;
+const LOCATION_COLUMNS = [...ENTRY_COLUMNS, 'departmentId'] as const;
 
 export function listDepartments(
   database: Queryable,
@@ -14,10 +16,23 @@ export function listDepartments(
 ): Promise<Department[]> {
   return database
     .selectFrom('departments')
-    .select(['id', 'name', 'programId', 'retired'])
+    .select(DEPARTMENT_COLUMNS)
     .where('programId', '=', programId)
     .orderBy('name')
     .execute();
+}
+
+export function getDepartment(
+  database: Queryable,
+  programId: string,
+  departmentId: string,
+): Promise<Department> {
+  return database
+    .selectFrom('departments')
+    .select(DEPARTMENT_COLUMNS)
+    .where('programId', '=', programId)
+    .where('id', '=', departmentId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('department'));
 }
 
 export function listLocations(

@@ -5,12 +5,14 @@ export interface CatalogTables {
     id: Generated<string>;
     name: string;
     timeZone: string;
+    optionalSetupSkipped: Generated<boolean>;
   };
   departments: {
     id: Generated<string>;
     programId: string;
     name: string;
     retired: Generated<boolean>;
+    version: Generated<number>;
   };
   locations: {
     id: Generated<string>;
@@ -18,5 +20,6 @@ export interface CatalogTables {
     departmentId: string;
     name: string;
     retired: Generated<boolean>;
+    version: Generated<number>;
   };
 }

@@ -1,85 +1,84 @@
-import {
-  createNotFoundError,
-  type Department,
-  type ProgramMember,
-  type Role,
-} from '@wardtally/domain';
+import type { Membership, MembershipFields } from '@wardtally/domain';
 import type { DirectoryAccount } from '../../adapters/directory';
 import type { Queryable } from '../../db/database';
+import { lockUsers } from '../../db/locks';
+import { MEMBERSHIP_COLUMNS } from './memberships.queries';
 
-const MEMBER_COLUMNS = [
-  'id',
-  'fullName',
-  'email',
-  'role',
-  'programId',
-  'homeDepartmentId',
-  'deactivatedAt',
-] as const;
-
-/** What Wardtally, not the directory, says about a person. */
-export interface Membership {
+export interface Enrolment extends MembershipFields {
   programId: string;
-  role: Role;
-  homeDepartmentId: string;
 }
 
-export interface MemberRow extends ProgramMember, Membership {
-  deactivatedAt: string | null;
-}
-
-export function getDepartment(
-  database: Queryable,
-  programId: string,
-  departmentId: string,
-): Promise<Department> {
-  return database
-    .selectFrom('departments')
-    .select(['id', 'name', 'programId', 'retired'])
-    .where('programId', '=', programId)
-    .where('id', '=', departmentId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('department'));
-}
-
-/** Resolves to undefined if the account has a user, in any program. */
-export function insertMember(
-  database: Queryable,
-  { directoryId, email, fullName }: DirectoryAccount,
-  membership: Membership,
-): Promise<MemberRow | undefined> {
-  return database
-    .insertInto('users')
-    .values({ directoryId, email, fullName, ...membership })
-    .onConflict(conflict => conflict.column('directoryId').doNothing())
-    .returning(MEMBER_COLUMNS)
-    .executeTakeFirst();
-}
-
-/** Finds the program's user, active or not, and locks the row. */
-export function lockMemberByDirectoryId(
+/** Serializes the enrolment of each person across programs. */
+export function lockDirectoryAccounts(
   transaction: Queryable,
+  accounts: readonly DirectoryAccount[],
+): Promise<void> {
+  return lockUsers(
+    transaction,
+    accounts.map(({ directoryId }) => `directory:${directoryId}`),
+  );
+}
+
+/** A passkey signs in the person, so their active user must be able to remove it. */
+async function transferPasskeys(
+  database: Queryable,
+  directoryId: string,
+  userId: string,
+): Promise<void> {
+  await database
+    .updateTable('passkeys')
+    .from('users')
+    .set({ userId })
+    .whereRef('users.id', '=', 'passkeys.userId')
+    .where('users.directoryId', '=', directoryId)
+    .execute();
+}
+
+/** Resolves to undefined if the account is in this program or active in another. */
+export async function insertMember(
+  transaction: Queryable,
+  { directoryId, email, fullName }: DirectoryAccount,
+  enrolment: Enrolment,
+): Promise<Membership | undefined> {
+  const member = await transaction
+    .insertInto('users')
+    .values({ directoryId, email, fullName, ...enrolment })
+    .onConflict(conflict => conflict.doNothing())
+    .returning(MEMBERSHIP_COLUMNS)
+    .executeTakeFirst();
+  if (member) {
+    await transferPasskeys(transaction, directoryId, member.id);
+  }
+  return member;
+}
+
+/** Finds the program's user, active or not. */
+export function findMemberByDirectoryId(
+  database: Queryable,
   programId: string,
   directoryId: string,
-): Promise<MemberRow | undefined> {
-  return transaction
+): Promise<Membership | undefined> {
+  return database
     .selectFrom('users')
-    .select(MEMBER_COLUMNS)
+    .select(MEMBERSHIP_COLUMNS)
     .where('programId', '=', programId)
     .where('directoryId', '=', directoryId)
-    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 
-export function reactivateMember(
-  database: Queryable,
+export async function reactivateMember(
+  transaction: Queryable,
   { directoryId, email, fullName }: DirectoryAccount,
-  { programId, role, homeDepartmentId }: Membership,
-): Promise<MemberRow> {
-  return database
+  { programId, role, homeDepartmentId }: Enrolment,
+): Promise<Membership> {
+  const member = await transaction
     .updateTable('users')
     .set({ email, fullName, role, homeDepartmentId, deactivatedAt: null })
+    .set('version', eb => eb('version', '+', 1))
     .where('programId', '=', programId)
     .where('directoryId', '=', directoryId)
-    .returning(MEMBER_COLUMNS)
+    .returning(MEMBERSHIP_COLUMNS)
     .executeTakeFirstOrThrow();
+  await transferPasskeys(transaction, directoryId, member.id);
+  return member;
 }
