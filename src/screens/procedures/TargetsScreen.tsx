@@ -59,7 +59,17 @@ export default function TargetsScreen(): ReactElement {
             />
           </>
         }
-        emptyState={query.trim() ? NO_MATCHES : NO_PROCEDURES}
+        emptyState={
+          query.trim()
+            ? NO_MATCHES
+            : {
+                ...NO_PROCEDURES,
+                action: {
+                  label: 'Add a procedure',
+                  onPress: () => navigation.navigate('ProcedureEditor', {}),
+                },
+              }
+        }
         renderItem={procedure => (
           <TargetCard procedure={procedure} onOpen={openEditor} />
         )}
