@@ -80,7 +80,7 @@ function parseEmail(text: string): string | undefined {
     : undefined;
 }
 
-/** Reads the directory before the transaction, so that it holds no connection. */
+/** Looks people up before the transaction, so that a slow directory holds no connection. */
 @Injectable()
 export class EnrolmentService {
   constructor(
