@@ -7,6 +7,7 @@ type CompletedCount = Pick<Privilege, 'userId' | 'departmentId' | 'completed'>;
 /**
  * Derives a trainee's privileges from their confirmed logs, in alphabetical
  * order. The home department also lists each active procedure that has none.
+ * The trainee's own supervision level takes precedence over the procedure's.
  */
 export async function listTraineePrivileges(
   database: Queryable,
@@ -23,12 +24,16 @@ export async function listTraineePrivileges(
       select procedures.id as "procedureId", users."homeDepartmentId" as "departmentId"
       from users join procedures using ("programId")
       where users.id = ${userId} and not procedures.retired
+    ), overrides as (
+      select "procedureId", supervision from supervision_overrides where "userId" = ${userId}
     )
     select "procedureId", procedures.name as "procedureName",
       "departmentId", departments.name as "departmentName",
-      coalesce(completed, 0) as completed, procedures.target, procedures.supervision
+      coalesce(completed, 0) as completed, procedures.target,
+      coalesce(overrides.supervision, procedures.supervision) as supervision
     from counts
     full join home_procedures using ("procedureId", "departmentId")
+    left join overrides using ("procedureId")
     join procedures on procedures.id = "procedureId"
     join departments on departments.id = "departmentId"
     where procedures."programId" = ${programId}

@@ -3,6 +3,7 @@ import type {
   LogFieldValues,
   ProcedureLog,
   Supervision,
+  SupervisionOverride,
 } from '@wardtally/domain';
 import type { Generated } from 'kysely';
 import type { JsonColumn } from '../../db/columns';
@@ -35,4 +36,5 @@ export interface ProceduresTables {
     fields: JsonColumn<LogField[]>;
   };
   procedure_logs: ProcedureLogTable;
+  supervision_overrides: SupervisionOverride;
 }

@@ -1,0 +1,153 @@
+import { Injectable } from '@nestjs/common';
+import {
+  buildReportBaseName,
+  getVisibleRange,
+  truncateRange,
+  type DateRange,
+  type FileFormat,
+  type OwnReportKind,
+  type OwnReportQuery,
+  type ProgramReportKind,
+  type ProgramReportQuery,
+  type ReportKind,
+  type ReportRangeQuery,
+  type ReportTrainee,
+} from '@wardtally/domain';
+import { Database } from '../../db/database';
+import type { RequestContext } from '../../http/request-context';
+import { WriteService } from '../../http/write.service';
+import { writePacket } from './packet/write-packet';
+import { listOwnLogs } from './queries/procedures.queries';
+import {
+  getProgramName,
+  getTrainee,
+  listTrainees,
+} from './queries/trainees.queries';
+import { createReportScope, getRequestDate } from './report-scope';
+import { buildLogSheet } from './sheets/log-sheet';
+import { buildProgramSheet } from './sheets/program-sheet';
+import { writeCsv } from './sheets/write-csv';
+import { writeXlsx } from './sheets/write-xlsx';
+import { TraineesService } from './trainees.service';
+
+const SHEET_WRITERS = { csv: writeCsv, xlsx: writeXlsx };
+
+export interface ExportedFile {
+  baseName: string;
+  format: FileFormat;
+  content: Buffer;
+}
+
+interface Export extends Omit<ExportedFile, 'baseName'> {
+  kind: ReportKind;
+  range: DateRange;
+  /** Undefined for a report of the whole program. */
+  trainee: ReportTrainee | undefined;
+}
+
+@Injectable()
+export class ExportsService {
+  constructor(
+    private readonly database: Database,
+    private readonly writes: WriteService,
+    private readonly trainees: TraineesService,
+  ) {}
+
+  async exportProgramReport(
+    context: RequestContext,
+    kind: ProgramReportKind,
+    { format, traineeId, ...rangeQuery }: ProgramReportQuery,
+  ): Promise<ExportedFile> {
+    const scope = createReportScope(context, rangeQuery);
+    const { programId, range } = scope;
+    const trainee = traineeId
+      ? await getTrainee(this.database, programId, traineeId)
+      : undefined;
+    const trainees = trainee
+      ? [trainee]
+      : await listTrainees(this.database, programId);
+    const sheet = buildProgramSheet(this.database, scope, kind, trainees);
+    const content = await SHEET_WRITERS[format](sheet);
+    return this.recordExport(context, {
+      kind,
+      range,
+      trainee,
+      format,
+      content,
+    });
+  }
+
+  async exportOwnReport(
+    context: RequestContext,
+    kind: OwnReportKind,
+    { format, ...rangeQuery }: OwnReportQuery,
+  ): Promise<ExportedFile> {
+    const requestedScope = createReportScope(context, rangeQuery);
+    const lastVisibleDate = getVisibleRange(requestedScope.today).to;
+    const range = truncateRange(requestedScope.range, lastVisibleDate);
+    const scope = { ...requestedScope, range };
+    const trainee = await getTrainee(
+      this.database,
+      scope.programId,
+      context.user.id,
+    );
+    const sheet =
+      kind === 'procedure-logs'
+        ? buildLogSheet(await listOwnLogs(this.database, scope, trainee.id))
+        : buildProgramSheet(this.database, scope, kind, [trainee]);
+    const content = await SHEET_WRITERS[format](sheet);
+    return this.recordExport(context, {
+      kind,
+      range,
+      trainee,
+      format,
+      content,
+    });
+  }
+
+  async exportPacket(
+    context: RequestContext,
+    traineeId: string,
+    query: ReportRangeQuery,
+  ): Promise<ExportedFile> {
+    const { programId, programTimeZone } = context.user;
+    const review = await this.trainees.getReview(context, traineeId, query);
+    const content = await writePacket({
+      ...review,
+      programName: await getProgramName(this.database, programId),
+      timeZone: programTimeZone,
+      today: getRequestDate(context),
+    });
+    return this.recordExport(context, {
+      kind: 'review-packet',
+      range: review.range,
+      trainee: review.trainee,
+      format: 'pdf',
+      content,
+    });
+  }
+
+  /** Returns the file only after its audit event has been committed. */
+  private async recordExport(
+    { user, now }: RequestContext,
+    { kind, range, trainee, format, content }: Export,
+  ): Promise<ExportedFile> {
+    // Without the request's headers, which could backdate or deduplicate the event.
+    await this.writes.runWrite({ user, now, savedAt: now }, async write => {
+      const after = { kind, format, ...range };
+      write.recordChange({
+        action: 'report.export',
+        recordId: trainee?.id ?? user.programId,
+        ownerId: trainee?.id,
+        fields: ['kind', 'format', 'from', 'to'],
+        after,
+      });
+      return after;
+    });
+    return {
+      baseName: buildReportBaseName(kind, range, trainee?.fullName),
+      format,
+      content,
+    };
+  }
+}

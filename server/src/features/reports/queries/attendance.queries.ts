@@ -1,0 +1,54 @@
+import type { TraineeConference } from '@wardtally/domain';
+import { matchAnyId } from '../../../db/columns';
+import type { Queryable } from '../../../db/database';
+import { matchInstantInRange, type ReportScope } from '../report-scope';
+import { groupRowsByUser, type UserLookup } from './user-lookup';
+
+/**
+ * Loads the conferences that each trainee attended or missed, oldest first.
+ * One that was deleted, has not ended, or ended after the trainee was
+ * deactivated can be attended but not missed.
+ */
+export async function loadTraineeConferences(
+  database: Queryable,
+  scope: ReportScope,
+  userIds: readonly string[],
+): Promise<UserLookup<TraineeConference[]>> {
+  const conferencesInRange = database
+    .selectFrom('conferences')
+    .where('programId', '=', scope.programId)
+    .where(matchInstantInRange('start', scope));
+  const [conferences, getAttendance, deactivatedUsers] = await Promise.all([
+    conferencesInRange
+      .select(['id', 'title', 'start', 'end', 'locationId', 'deletedAt'])
+      .orderBy('start')
+      .orderBy('id')
+      .execute(),
+    conferencesInRange
+      .innerJoin('attendance', 'conferenceId', 'conferences.id')
+      .selectAll('attendance')
+      .where(matchAnyId('userId', userIds))
+      .execute()
+      .then(groupRowsByUser),
+    database
+      .selectFrom('users')
+      .select(['id', 'deactivatedAt'])
+      .where(matchAnyId('id', userIds))
+      .where('deactivatedAt', 'is not', null)
+      .execute(),
+  ]);
+
+  return userId => {
+    const cutoff =
+      deactivatedUsers.find(user => user.id === userId)?.deactivatedAt ??
+      scope.now.toISOString();
+    const attendanceByConference = new Map(
+      getAttendance(userId).map(row => [row.conferenceId, row]),
+    );
+    return conferences.flatMap(({ deletedAt, ...conference }) => {
+      const attendance = attendanceByConference.get(conference.id) ?? null;
+      const isExpected = deletedAt === null && conference.end <= cutoff;
+      return attendance || isExpected ? { ...conference, attendance } : [];
+    });
+  };
+}

@@ -1,0 +1,43 @@
+import { summarizeAttendance } from '@wardtally/domain';
+import { formatAttendanceStatus } from '../labels';
+import { loadTraineeConferences } from '../queries/attendance.queries';
+import { formatLocalTimestamp } from '../report-scope';
+import type { TraineeReport } from './sheet';
+
+export const ATTENDANCE_REPORT: TraineeReport = {
+  name: 'Attendance',
+  columns: [
+    { header: 'Start', width: 18, type: 'timestamp' },
+    { header: 'Conference', width: 36 },
+    { header: 'Status', width: 22 },
+    { header: 'Present', width: 11 },
+    { header: 'Synced late', width: 14 },
+    { header: 'Late scan saved', width: 18, type: 'timestamp' },
+    { header: 'Late scan received', width: 20, type: 'timestamp' },
+  ],
+  async listRows(database, scope, trainee) {
+    const getConferences = await loadTraineeConferences(database, scope, [
+      trainee.id,
+    ]);
+    const conferences = getConferences(trainee.id);
+    if (!trainee.isCurrent && conferences.every(row => !row.attendance)) {
+      return [];
+    }
+    return conferences.map(conference => {
+      const { start, title, attendance } = conference;
+      const { presentCount, syncedLateCount } = summarizeAttendance([
+        conference,
+      ]);
+      const lateScan = attendance?.syncedLate ? attendance : null;
+      return [
+        formatLocalTimestamp(start, scope),
+        title,
+        formatAttendanceStatus(attendance),
+        presentCount,
+        syncedLateCount,
+        lateScan && formatLocalTimestamp(lateScan.scannedAt, scope),
+        lateScan && formatLocalTimestamp(lateScan.receivedAt, scope),
+      ];
+    });
+  },
+};

@@ -1,0 +1,40 @@
+import {
+  formatPrivilegeStatus,
+  getOverrideReason,
+  SUPERVISION_LABELS,
+} from '../labels';
+import { listReviewPrivileges } from '../queries/procedures.queries';
+import type { TraineeReport } from './sheet';
+
+export const PROCEDURE_COUNTS_REPORT: TraineeReport = {
+  name: 'Procedure counts',
+  columns: [
+    { header: 'Procedure', width: 32 },
+    { header: 'Department', width: 24 },
+    { header: 'Confirmed in period', width: 21 },
+    { header: 'Confirmed in total', width: 20 },
+    { header: 'Target', width: 10 },
+    { header: 'Status', width: 14 },
+    { header: 'Supervision', width: 30 },
+    { header: 'Reason for own level', width: 50 },
+  ],
+  async listRows(database, scope, trainee) {
+    const privileges = await listReviewPrivileges(database, scope, trainee);
+    if (
+      !trainee.isCurrent &&
+      privileges.every(row => row.completedInRange === 0)
+    ) {
+      return [];
+    }
+    return privileges.map(privilege => [
+      privilege.procedureName,
+      privilege.departmentName,
+      privilege.completedInRange,
+      privilege.completed,
+      privilege.target || null,
+      formatPrivilegeStatus(privilege),
+      SUPERVISION_LABELS[privilege.supervision],
+      getOverrideReason(privilege),
+    ]);
+  },
+};
