@@ -1,0 +1,35 @@
+import { formatHours, WINDOW_DAYS, type ReviewHours } from '@wardtally/domain';
+import type { ReactElement } from 'react';
+import Card from '../Card';
+import HoursFigures from '../hours/HoursFigures';
+import WeeklyHoursChart from '../hours/WeeklyHoursChart';
+import ListRow from '../ListRow';
+import Notice from '../Notice';
+
+export default function ReviewHoursSummary({
+  hours: { meanWeeklyHours, daysOff, totalHours, weeks },
+}: {
+  hours: ReviewHours;
+}): ReactElement {
+  return (
+    <>
+      {meanWeeklyHours > 0 ? (
+        <HoursFigures meanWeeklyHours={meanWeeklyHours} daysOff={daysOff} />
+      ) : (
+        <Notice
+          tone="problem"
+          message={`No hours were logged in the last ${WINDOW_DAYS} days, so compliance cannot be judged.`}
+        />
+      )}
+      {totalHours > 0 && (
+        <Card>
+          <ListRow
+            title="Weekly hours"
+            subtitle={`${formatHours(totalHours)} logged in this period`}
+          />
+          <WeeklyHoursChart weeks={weeks} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import EmptyState from '../../components/EmptyState';
+import LoadFallback from '../../components/LoadFallback';
+import Screen from '../../components/Screen';
+import { useTraineeReview } from '../../hooks/reports/useTraineeReview';
+import { useRouteParams } from '../../hooks/useAppNavigation';
+import SupervisionForm from './SupervisionForm';
+
+export default function TraineeSupervisionScreen(): ReactElement {
+  const params = useRouteParams<'TraineeSupervision'>();
+  const { data: review, ...loadState } = useTraineeReview(params);
+  const privilege = review?.privileges.find(
+    ({ procedureId }) => procedureId === params.procedureId,
+  );
+  return (
+    <Screen title="Supervision level">
+      {!review && <LoadFallback loadState={loadState} />}
+      {review && privilege && (
+        <SupervisionForm review={review} privilege={privilege} />
+      )}
+      {review && !privilege && (
+        <EmptyState
+          icon="shield-outline"
+          title="This procedure was retired"
+          message="Go back and choose another."
+        />
+      )}
+    </Screen>
+  );
+}
