@@ -54,3 +54,19 @@ export function truncateRange(
 ): DateRange {
   return { from, to: to < lastDate ? to : lastDate };
 }
+
+/** Ends today at the latest, because future dates would count as days off. */
+export function resolveReviewRange(
+  query: ReportRangeQuery,
+  today: string,
+): DateRange {
+  const range = resolveReportRange(query, today);
+  if (range.from > today) {
+    throw new ApiError(
+      422,
+      'invalid_range',
+      'A review cannot start after today.',
+    );
+  }
+  return truncateRange(range, today);
+}

@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import {
   findCautionsInRange,
-  resolveReportRange,
+  resolveReviewRange,
   summarizeEvaluationResults,
   summarizeObservedActivities,
   summarizeReviewHours,
-  truncateRange,
   type HourHistoryEvent,
   type Page,
   type PageQuery,
@@ -54,9 +53,7 @@ export class TraineesService {
     query: ReportRangeQuery,
   ): Promise<TraineeReview> {
     const { database } = this;
-    const today = getRequestDate(context);
-    // Future dates would count as days off and lower the mean.
-    const range = truncateRange(resolveReportRange(query, today), today);
+    const range = resolveReviewRange(query, getRequestDate(context));
     const scope = createReportScope(context, range);
     const trainee = await getTrainee(database, scope.programId, id);
 
