@@ -48,7 +48,7 @@ export function listProgramFigures(
     },
     {
       filter: 'violations',
-      caption: 'Violations in 28 days',
+      caption: 'Recent violations',
       icon: 'alert-outline',
       tone: 'problem',
       count: sumCounts(({ hours }) => hours?.violationCount),

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
   compareTraineeUrgency,
-  findCautionsInRange,
   getWindowRange,
   getWindowTotals,
   hasResidentRecords,
@@ -15,6 +14,7 @@ import {
 } from '@wardtally/domain';
 import { Database } from '../../db/database';
 import type { RequestContext } from '../../http/request-context';
+import { countCautions } from './caution-counts';
 import { loadTraineeConferences } from './queries/attendance.queries';
 import { loadDutyRecords } from './queries/hours.queries';
 import {
@@ -33,7 +33,7 @@ function buildHoursOverview(
   return {
     meanWeeklyHours: getWindowTotals(records.entries, range.to).meanWeeklyHours,
     violationCount: counts.violationCount,
-    cautionCount: findCautionsInRange(records, range).length,
+    cautionCount: countCautions(records, range),
     unapprovedCount: counts.unapprovedCount,
     daysSinceLastLog: counts.daysSinceLastLog,
     isBehind: isBehindOnHours(counts),

@@ -78,6 +78,14 @@ describe('the overview', () => {
     });
   });
 
+  it('counts a caution that arose since the previous request', async () => {
+    await insertShifts(server, resident, [-3], { endTime: '06:00' });
+    await getHours();
+    await insertShifts(server, resident, [-2], { startTime: '16:00' });
+
+    expect((await getHours()).cautionCount).toBe(1);
+  });
+
   it('counts a deleted conference only for those who attended it', async () => {
     await insertPastConference(server, -2, {
       isDeleted: true,
