@@ -3,6 +3,7 @@ import {
   CONTENT_WIDTH,
   drawRule,
   drawText,
+  ensureSpace,
   hasSpace,
   MARGIN,
   measureTextHeight,
@@ -11,6 +12,7 @@ import {
 } from './layout';
 
 const CELL_PADDING = 4;
+const HEADER_HEIGHT = 22;
 
 export interface TableColumn {
   header: string;
@@ -72,6 +74,10 @@ export function drawTable(
   if (rows.length === 0) {
     return;
   }
+  ensureSpace(
+    pdf,
+    HEADER_HEIGHT + measureRowHeight(pdf, columns, rows[0], 'cell'),
+  );
   drawHeaderRow(pdf, columns);
   for (const cells of rows) {
     if (!hasSpace(pdf, measureRowHeight(pdf, columns, cells, 'cell'))) {

@@ -1,4 +1,5 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
+import { Zip, ZipPassThrough } from 'fflate';
 import type { Sheet } from './sheet';
 import { buildWorkbookParts, WORKSHEET_PATH } from './workbook-parts';
 import {
@@ -7,9 +8,24 @@ import {
   WORKSHEET_END,
 } from './worksheet-xml';
 
-function addZipEntry(zip: Zip, path: string): ZipDeflate {
-  // Higher levels take longer and barely shrink such repetitive XML further.
-  const entry = new ZipDeflate(path, { level: 2 });
+const DEFLATE_METHOD = 8;
+
+/** Compresses with Node's zlib, which is faster than fflate's own ZipDeflate. */
+class ZlibZipEntry extends ZipPassThrough {
+  override compression = DEFLATE_METHOD;
+
+  protected override process(chunk: Uint8Array, isFinal: boolean): void {
+    // A sync flush ends on a byte boundary, so the chunks form one stream.
+    const compressed = deflateRawSync(chunk, {
+      level: constants.Z_BEST_SPEED,
+      finishFlush: isFinal ? constants.Z_FINISH : constants.Z_SYNC_FLUSH,
+    });
+    this.ondata(null, compressed, isFinal);
+  }
+}
+
+function addZipEntry(zip: Zip, path: string): ZlibZipEntry {
+  const entry = new ZlibZipEntry(path);
   zip.add(entry);
   return entry;
 }
