@@ -83,10 +83,10 @@ function replaceValue(container, [key, ...rest], value) {
   return copy;
 }
 
-function serializeExample({ id, query, body }) {
+function serializeExample({ query, body, ...pathParams }) {
   const isJson = body !== undefined && !(body instanceof FormData);
   return {
-    id,
+    ...pathParams,
     query: Object.entries(query).filter(([, value]) => value !== undefined),
     body: isJson ? JSON.stringify(body) : body,
     headers: isJson ? { 'content-type': 'application/json' } : {},

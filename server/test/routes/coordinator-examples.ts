@@ -1,6 +1,5 @@
 import { buildRow, CSV_HEADER } from '../schedules';
-
-const NO_INPUT = () => ({});
+import { NO_INPUT } from './send-example';
 
 function buildScheduleUpload({ users }) {
   const body = new FormData();
@@ -12,6 +11,7 @@ function buildScheduleUpload({ users }) {
   return { body };
 }
 
+const buildTraineeRequest = ({ users }) => ({ id: users.gme.id });
 const buildConferenceRequest = ({ shared }) => ({ id: shared.conference.id });
 const buildAssignmentRequest = ({ personal }) => ({
   id: personal.assignment.id,
@@ -114,4 +114,20 @@ export const COORDINATOR_EXAMPLES = {
   }),
   'POST /api/schedule-imports': buildScheduleUpload,
   'GET /api/schedule-imports/template': NO_INPUT,
+
+  'GET /api/trainees': NO_INPUT,
+  'GET /api/trainees/overview': NO_INPUT,
+  'POST /api/trainees/hour-reminders': NO_INPUT,
+  'GET /api/trainees/{id}/review': buildTraineeRequest,
+  'GET /api/trainees/{id}/hour-history': buildTraineeRequest,
+  'GET /api/trainees/{id}/packet': buildTraineeRequest,
+  'PUT /api/trainees/{id}/supervision/{procedureId}': ({ users, shared }) => ({
+    id: users.gme.id,
+    secondId: shared.procedure.id,
+    body: { supervision: 'oversight', reason: 'Assessed', version: 0 },
+  }),
+  'GET /api/reports/{kind}': ({ users }) => ({
+    id: 'hours',
+    query: { traineeId: users.gme.id },
+  }),
 };

@@ -30,6 +30,7 @@ export class ProgramFixture {
     await fixture.createSharedRecords(server);
     await fixture.createHourRecords(server);
     await fixture.createOtherPersonalRecords();
+    await fixture.createFormerFaculty(server);
     return fixture;
   }
 
@@ -235,5 +236,17 @@ export class ProgramFixture {
       users.gme,
       new SoftwareAuthenticator(),
     );
+  }
+
+  private async createFormerFaculty(server) {
+    const { personal, users, program } = this;
+    users.formerFaculty = await server.createUser('faculty', { program });
+    personal.waitingLog = await this.sendRequest(
+      'gme',
+      'POST',
+      'procedure-logs',
+      { ...this.buildLogBody(), observerId: users.formerFaculty.id },
+    );
+    await server.deactivateUser(users.formerFaculty);
   }
 }

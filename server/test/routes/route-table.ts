@@ -3,8 +3,8 @@
 import { ROLES } from '@wardtally/domain';
 import { buildEntryBody } from '../hour-entries';
 import { COORDINATOR_EXAMPLES } from './coordinator-examples';
-
-const NO_INPUT = () => ({});
+import { NO_INPUT } from './send-example';
+import { SETUP_EXAMPLES } from './setup-examples';
 
 function buildVersionedRequest({ id }) {
   return { id, body: { version: 1 } };
@@ -100,6 +100,7 @@ const RESIDENT_EXAMPLES = {
       text: 'Late case',
     },
   }),
+  'GET /api/me/reports/{kind}': () => ({ id: 'hours' }),
   'GET /api/privileges': NO_INPUT,
   'POST /api/procedure-logs': fixture => ({ body: fixture.buildLogBody() }),
   'PUT /api/procedure-logs/{id}': fixture => ({
@@ -137,10 +138,11 @@ const EXAMPLES_BY_ACCESS = [
   [ROLES, ALL_ROLES_EXAMPLES],
   [['gme'], RESIDENT_EXAMPLES],
   [['faculty'], FACULTY_EXAMPLES],
-  [['coordinator'], COORDINATOR_EXAMPLES],
+  [['coordinator'], { ...COORDINATOR_EXAMPLES, ...SETUP_EXAMPLES }],
   [
     ['gme', 'ume'],
     {
+      'GET /api/me/packet': NO_INPUT,
       'GET /api/attendance': NO_INPUT,
       'POST /api/attendance/scans': ({ inputs }) => ({
         body: { payload: inputs.code.payload },

@@ -1,6 +1,8 @@
 import { createOpenApiDocument } from '../../src/http/openapi';
 import { SignedLinksService } from '../../src/pages/signed-links.service';
 
+export const NO_INPUT = () => ({});
+
 /** Returns the server's own route list, keyed by "METHOD /path". */
 export function listOperations(server) {
   const { paths } = createOpenApiDocument(server.app);
@@ -14,10 +16,16 @@ export function listOperations(server) {
   );
 }
 
-function buildPath(server, pattern, id) {
-  const segment = encodeURIComponent(String(id).toWellFormed());
+function encodeSegment(value) {
+  return encodeURIComponent(String(value).toWellFormed());
+}
+
+function buildPath(server, pattern, id, secondId) {
+  const segment = encodeSegment(id);
   if (!pattern.endsWith('{token}')) {
-    return pattern.replace(/\{\w+\}/, segment);
+    return pattern
+      .replace(/\{\w+\}/, segment)
+      .replace(/\{\w+\}/, encodeSegment(secondId));
   }
   const linkUrl = server.app
     .get(SignedLinksService)
@@ -25,17 +33,17 @@ function buildPath(server, pattern, id) {
   return new URL(linkUrl).pathname;
 }
 
-/** `id` fills the path parameter; for a link's page it is signed first. */
+/** `id` and `secondId` fill the path parameters; a link's `id` is signed first. */
 export function sendExample(
   server,
   api,
   route,
-  { id, query = {}, body, headers },
+  { id, secondId, query = {}, body, headers },
 ) {
   const [method, pattern] = route.split(' ');
   return api.sendRequest(
     method,
-    `${buildPath(server, pattern, id)}?${new URLSearchParams(query)}`,
+    `${buildPath(server, pattern, id, secondId)}?${new URLSearchParams(query)}`,
     body,
     headers,
   );
