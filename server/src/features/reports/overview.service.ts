@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import {
   compareTraineeUrgency,
@@ -59,10 +60,11 @@ export class OverviewService {
         loadTraineeConferences(database, scope, ids),
       ]);
 
-    const items = trainees.map((trainee): TraineeOverview => {
+    const items: TraineeOverview[] = [];
+    for (const trainee of trainees) {
       const counts = getCounts(trainee.id);
       const isResident = hasResidentRecords(trainee);
-      return {
+      items.push({
         ...trainee,
         hours: isResident
           ? buildHoursOverview(getDutyRecords(trainee.id), counts, range)
@@ -70,8 +72,10 @@ export class OverviewService {
         targets: isResident ? getTargets(trainee.id) : null,
         attendance: summarizeAttendance(getConferences(trainee.id)),
         overdueEvaluationCount: counts.overdueEvaluationCount,
-      };
-    });
+      });
+      // Lets other requests run while the cautions of a large program are found.
+      await setImmediate();
+    }
     return { items: items.sort(compareTraineeUrgency), nextCursor: null };
   }
 }
