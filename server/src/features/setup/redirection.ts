@@ -10,7 +10,7 @@ import {
 import type { RequestContext } from '../../http/request-context';
 import type { Write } from '../../http/write.service';
 import type { UserMail } from '../../mail/mail-queue';
-import { deleteEvaluation } from '../evaluations/evaluation-writes.queries';
+import { withdrawOpenEvaluations } from '../evaluations/withdrawals.queries';
 import { getFormForUpdate } from '../evaluations/forms.queries';
 import { getSupervisedObservation } from '../observations/observations.queries';
 import { saveLogChange } from '../procedures/log-changes';
@@ -83,7 +83,7 @@ export async function redirectEvaluations(
       before,
     };
     if (await hasDuplicateEvaluation(transaction, after)) {
-      await deleteEvaluation(transaction, before.id);
+      await withdrawOpenEvaluations(transaction, 'id', before.id, context.now);
       write.recordChange({ ...change, action: 'evaluation.withdraw' });
       withdrawnCount += 1;
     } else {
