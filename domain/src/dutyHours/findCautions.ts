@@ -1,5 +1,5 @@
 // Cautions cover national rules that the four violation rules miss.
-import { addDays, DAY_MS, listDates } from '../common';
+import { addDays, countDaysBetween, DAY_MS } from '../common';
 import { getDurationMs, isCounted } from '../hours';
 import { applyWindowRule, buildFinding } from './findings';
 import { DAYS_OFF_RULE, WEEKLY_HOURS_RULE } from './findViolations';
@@ -19,21 +19,20 @@ const MAX_LONG_SHIFTS_PER_WINDOW = 9;
 
 /** Of the free dates in a gap, only one per whole 24 hours is a full day off. */
 function listPartialDaysOff(previous: WorkDay, next: WorkDay): WorkDay[] {
-  const freeDates = listDates({
-    from: addDays(previous.date, 1),
-    to: addDays(next.date, -1),
-  });
+  const freeDateCount = countDaysBetween(previous.date, next.date) - 1;
+  if (freeDateCount === 0) {
+    return [];
+  }
   const gapMs = getDurationMs({
     start: previous.entries[previous.entries.length - 1].end,
     end: next.entries[0].start,
   });
-  const partialCount = Math.max(
-    0,
-    freeDates.length - Math.floor(gapMs / DAY_MS),
-  );
-  return freeDates
-    .slice(0, partialCount)
-    .map(date => ({ date, durationMs: 0, entries: [] }));
+  const partialCount = Math.max(0, freeDateCount - Math.floor(gapMs / DAY_MS));
+  return Array.from({ length: partialCount }, (_, index) => ({
+    date: addDays(previous.date, index + 1),
+    durationMs: 0,
+    entries: [],
+  }));
 }
 
 function findFullDayOffCautions(workDays: readonly WorkDay[]): Caution[] {

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import {
   compareTraineeUrgency,
+  findCautionsInRange,
   getWindowRange,
   getWindowTotals,
   hasResidentRecords,
@@ -15,7 +16,6 @@ import {
 } from '@wardtally/domain';
 import { Database } from '../../db/database';
 import type { RequestContext } from '../../http/request-context';
-import { countCautions } from './caution-counts';
 import { loadTraineeConferences } from './queries/attendance.queries';
 import { loadDutyRecords } from './queries/hours.queries';
 import {
@@ -34,7 +34,7 @@ function buildHoursOverview(
   return {
     meanWeeklyHours: getWindowTotals(records.entries, range.to).meanWeeklyHours,
     violationCount: counts.violationCount,
-    cautionCount: countCautions(records, range),
+    cautionCount: findCautionsInRange(records, range).length,
     unapprovedCount: counts.unapprovedCount,
     daysSinceLastLog: counts.daysSinceLastLog,
     isBehind: isBehindOnHours(counts),
