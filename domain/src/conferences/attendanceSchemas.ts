@@ -25,7 +25,7 @@ export const attendanceSchema = z.object({
 export type Attendance = z.infer<typeof attendanceSchema>;
 
 /** Embeds the conference, which a trainee cannot read and which may be deleted. */
-export const attendanceRecordSchema = attendanceSchema.extend({
+const attendanceRecordSchema = attendanceSchema.extend({
   conference: conferenceFieldsSchema,
 });
 export type AttendanceRecord = z.infer<typeof attendanceRecordSchema>;
@@ -51,7 +51,7 @@ export const attendanceCorrectionSchema = z.object({
 });
 export type AttendanceCorrection = z.infer<typeof attendanceCorrectionSchema>;
 
-export const conferenceRosterEntrySchema = z.object({
+const conferenceRosterEntrySchema = z.object({
   userId: idSchema,
   fullName: z.string(),
   role: roleSchema,
@@ -65,3 +65,5 @@ export const conferenceRosterSchema = z.object({
   entries: z.array(conferenceRosterEntrySchema),
 });
 export type ConferenceRoster = z.infer<typeof conferenceRosterSchema>;
+
+export const SYNCED_LATE_LABEL = 'Synced late';

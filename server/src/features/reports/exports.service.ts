@@ -16,6 +16,7 @@ import {
 import { Database } from '../../db/database';
 import type { RequestContext } from '../../http/request-context';
 import { WriteService } from '../../http/write.service';
+import { writeSheet } from '../../sheets/write-sheet';
 import { writePacket } from './packet/write-packet';
 import { listOwnLogs } from './queries/procedures.queries';
 import {
@@ -26,11 +27,7 @@ import {
 import { createReportScope, getRequestDate } from './report-scope';
 import { buildLogSheet } from './sheets/log-sheet';
 import { buildProgramSheet } from './sheets/program-sheet';
-import { writeCsv } from './sheets/write-csv';
-import { writeXlsx } from './sheets/write-xlsx';
 import { TraineesService } from './trainees.service';
-
-const SHEET_WRITERS = { csv: writeCsv, xlsx: writeXlsx };
 
 export interface ExportedFile {
   baseName: string;
@@ -67,7 +64,7 @@ export class ExportsService {
       ? [trainee]
       : await listTrainees(this.database, programId);
     const sheet = buildProgramSheet(this.database, scope, kind, trainees);
-    const content = await SHEET_WRITERS[format](sheet);
+    const content = await writeSheet(sheet, format);
     return this.recordExport(context, {
       kind,
       range,
@@ -95,7 +92,7 @@ export class ExportsService {
       kind === 'procedure-logs'
         ? buildLogSheet(await listOwnLogs(this.database, scope, trainee.id))
         : buildProgramSheet(this.database, scope, kind, [trainee]);
-    const content = await SHEET_WRITERS[format](sheet);
+    const content = await writeSheet(sheet, format);
     return this.recordExport(context, {
       kind,
       range,

@@ -11,13 +11,11 @@ import {
   FILE_MIME_TYPES,
   type FileFormat,
 } from '@wardtally/domain';
+import { fromByteArray } from 'base64-js';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { DownloadedFile, FileServices, PickedFile } from '../fileServices';
-
-// Hermes has this global, but React Native's types omit it.
-declare function btoa(binaryText: string): string;
 
 const { android, fs, ios } = ReactNativeBlobUtil;
 
@@ -88,14 +86,6 @@ async function pickFile(
   };
 }
 
-function encodeBase64(content: ArrayBuffer): string {
-  return btoa(
-    Array.from(new Uint8Array(content), byte => String.fromCharCode(byte)).join(
-      '',
-    ),
-  );
-}
-
 /** Offers to save the file if no installed app can show it. */
 async function openOnAndroid(
   path: string,
@@ -123,7 +113,7 @@ async function saveAndOpenFile({
 }: DownloadedFile): Promise<void> {
   const fileName = buildFileName(baseName, format);
   const path = `${FILES_DIRECTORY}/${fileName}`;
-  await fs.writeFile(path, encodeBase64(content), 'base64');
+  await fs.writeFile(path, fromByteArray(new Uint8Array(content)), 'base64');
   if (Platform.OS === 'ios') {
     await ios.openDocument(path);
   } else {

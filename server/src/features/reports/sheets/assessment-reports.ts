@@ -1,10 +1,11 @@
 import type { EvaluationAnswer } from '@wardtally/domain';
+import type { Cell } from '../../../sheets/sheet';
 import {
   listCompletedObservations,
   listEvaluationsOfTrainee,
 } from '../queries/assessments.queries';
 import { formatLocalTimestamp } from '../report-scope';
-import type { Cell, TraineeReport } from './sheet';
+import type { TraineeReport } from './trainee-report';
 
 /** Returns the cells of the Rating, Out of and Answer columns. */
 function listAnswerCells(

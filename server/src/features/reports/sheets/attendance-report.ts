@@ -1,8 +1,8 @@
-import { summarizeAttendance } from '@wardtally/domain';
+import { summarizeAttendance, SYNCED_LATE_LABEL } from '@wardtally/domain';
 import { formatAttendanceStatus } from '../labels';
 import { loadTraineeConferences } from '../queries/attendance.queries';
 import { formatLocalTimestamp } from '../report-scope';
-import type { TraineeReport } from './sheet';
+import type { TraineeReport } from './trainee-report';
 
 export const ATTENDANCE_REPORT: TraineeReport = {
   name: 'Attendance',
@@ -11,7 +11,7 @@ export const ATTENDANCE_REPORT: TraineeReport = {
     { header: 'Conference', width: 36 },
     { header: 'Status', width: 22 },
     { header: 'Present', width: 11 },
-    { header: 'Synced late', width: 14 },
+    { header: SYNCED_LATE_LABEL, width: 14 },
     { header: 'Late scan saved', width: 18, type: 'timestamp' },
     { header: 'Late scan received', width: 20, type: 'timestamp' },
   ],

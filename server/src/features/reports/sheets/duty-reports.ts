@@ -11,13 +11,14 @@ import {
   type TimeInterval,
   type Violation,
 } from '@wardtally/domain';
+import type { Cell } from '../../../sheets/sheet';
 import { formatEnumValue } from '../labels';
 import {
   listExplainedViolations,
   listLocalEntries,
   loadDutyRecords,
 } from '../queries/hours.queries';
-import type { Cell, TraineeReport } from './sheet';
+import type { TraineeReport } from './trainee-report';
 
 /** Not rounded to quarter hours, so that a column sums to the app's total. */
 function getExactHours(interval: TimeInterval): number {

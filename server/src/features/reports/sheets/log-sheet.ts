@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Cell, Sheet, SheetColumn } from '../../../sheets/sheet';
 import { formatEnumValue } from '../labels';
 import type { NamedLog } from '../queries/procedures.queries';
-import type { Cell, Sheet, SheetColumn } from './sheet';
 
 const BATCH_SIZE = 250;
 

@@ -1,10 +1,7 @@
-import {
-  formatPrivilegeStatus,
-  getOverrideReason,
-  SUPERVISION_LABELS,
-} from '../labels';
+import { SUPERVISION_LABELS } from '@wardtally/domain';
+import { formatPrivilegeStatus, getOverrideReason } from '../labels';
 import { listReviewPrivileges } from '../queries/procedures.queries';
-import type { TraineeReport } from './sheet';
+import type { TraineeReport } from './trainee-report';
 
 export const PROCEDURE_COUNTS_REPORT: TraineeReport = {
   name: 'Procedure counts',

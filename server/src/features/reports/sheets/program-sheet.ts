@@ -4,12 +4,13 @@ import {
   type ReportTrainee,
 } from '@wardtally/domain';
 import type { Queryable } from '../../../db/database';
+import type { Cell, Sheet, SheetColumn } from '../../../sheets/sheet';
 import type { ReportScope } from '../report-scope';
 import { EVALUATIONS_REPORT, OBSERVATIONS_REPORT } from './assessment-reports';
 import { ATTENDANCE_REPORT } from './attendance-report';
 import { HOURS_REPORT, VIOLATIONS_REPORT } from './duty-reports';
 import { PROCEDURE_COUNTS_REPORT } from './procedure-counts-report';
-import type { Cell, Sheet, SheetColumn, TraineeReport } from './sheet';
+import type { TraineeReport } from './trainee-report';
 
 // The server and the phone each hold the finished file in memory.
 const MAX_ROW_COUNT = 400_000;

@@ -3,11 +3,19 @@ import {
   getScheduleWeek,
   type ScheduleFileFormat,
 } from '@wardtally/domain';
-import { stringify } from 'csv-stringify/sync';
-import writeExcelFile from 'write-excel-file/node';
+import type { SheetColumn } from '../../../sheets/sheet';
+import { writeSheet } from '../../../sheets/write-sheet';
 import { COLUMN_LABELS } from './columns';
 
-const COLUMN_WIDTHS = [32, 12, 8, 8, 24, 12, 14];
+const COLUMNS: SheetColumn[] = [
+  { header: COLUMN_LABELS.trainee, width: 32 },
+  { header: COLUMN_LABELS.date, width: 12, type: 'date' },
+  { header: COLUMN_LABELS.start, width: 8 },
+  { header: COLUMN_LABELS.end, width: 8 },
+  { header: COLUMN_LABELS.location, width: 24 },
+  { header: COLUMN_LABELS.endDate, width: 12, type: 'date' },
+  { header: COLUMN_LABELS.type, width: 14 },
+];
 
 interface TemplateExample {
   today: string;
@@ -31,23 +39,10 @@ function buildExampleRows({
   ];
 }
 
-export async function writeTemplate(
+export function writeTemplate(
   format: ScheduleFileFormat,
   example: TemplateExample,
 ): Promise<Buffer> {
-  const header = Object.values(COLUMN_LABELS);
-  const rows = buildExampleRows(example);
-  if (format === 'csv') {
-    return Buffer.from(
-      stringify([header, ...rows], { bom: true, escape_formulas: true }),
-    );
-  }
-  return writeExcelFile(
-    [header.map(value => ({ value, fontWeight: 'bold' as const })), ...rows],
-    {
-      sheet: 'Schedule',
-      stickyRowsCount: 1,
-      columns: COLUMN_WIDTHS.map(width => ({ width })),
-    },
-  ).toBuffer();
+  const rowBatches = [buildExampleRows(example)];
+  return writeSheet({ name: 'Schedule', columns: COLUMNS, rowBatches }, format);
 }

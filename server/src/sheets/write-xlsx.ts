@@ -31,8 +31,9 @@ function addZipEntry(zip: Zip, path: string): ZlibZipEntry {
 }
 
 /**
- * Compresses each batch as it arrives. write-excel-file is not used, because
- * it builds a whole worksheet in memory and blocks the event loop meanwhile.
+ * Compresses each batch as it arrives. No library is used: write-excel-file
+ * blocks the event loop while it builds a whole worksheet, and the streaming
+ * writer of exceljs stores text as formula results or in an in-memory table.
  */
 export async function writeXlsx({
   name,
