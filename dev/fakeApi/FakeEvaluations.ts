@@ -4,21 +4,17 @@ import {
   createNotFoundError,
   createRequestedEvaluation,
   getDefaultEvaluationDueDate,
+  getRecordById,
   resolveEvaluationPair,
   type Catalog,
   type Evaluation,
   type EvaluationRequest,
-  type Page,
 } from '@wardtally/domain';
 import type { EvaluationsApi } from '../../src/services/api/evaluationsApi';
 import { getDeviceDate } from '../../src/services/deviceTime';
 import { completeApi } from './completeApi';
 import { FAKE_USERS } from './fakeData';
 import type { FakeConnection } from './types';
-
-function buildSinglePage<Item>(items: Item[]): Page<Item> {
-  return { items, nextCursor: null };
-}
 
 export class FakeEvaluations {
   private readonly evaluationsById = new Map<string, Evaluation>();
@@ -37,10 +33,7 @@ export class FakeEvaluations {
     request: EvaluationRequest,
     requesterId: string,
   ): Evaluation {
-    const form = catalog.forms.find(({ id }) => id === request.formId);
-    if (!form) {
-      throw createNotFoundError('form');
-    }
+    const form = getRecordById(catalog.forms, request.formId, 'form');
     const input = {
       id: request.id,
       form,
@@ -54,15 +47,15 @@ export class FakeEvaluations {
   createApi({ catalog, handleRequest }: FakeConnection): EvaluationsApi {
     return completeApi<EvaluationsApi>({
       listEvaluations: ({ view }) =>
-        handleRequest(user =>
-          buildSinglePage(
-            applyEvaluationView(this.listEvaluations(), view, user.id),
-          ),
-        ),
+        handleRequest(user => ({
+          items: applyEvaluationView(this.listEvaluations(), view, user.id),
+          nextCursor: null,
+        })),
       listSubjects: ({ role }) =>
-        handleRequest(() =>
-          buildSinglePage(FAKE_USERS.filter(user => user.role === role)),
-        ),
+        handleRequest(() => ({
+          items: FAKE_USERS.filter(user => user.role === role),
+          nextCursor: null,
+        })),
       requestEvaluation: (request, metadata) =>
         handleRequest(
           user => this.createRequest(catalog, request, user.id),

@@ -1,27 +1,15 @@
 import {
   addToEpaProgress,
   completeObservation,
-  createNotFoundError,
   createObservation,
   getObservationState,
+  getRecordById,
   type Observation,
   type ObservationQuery,
 } from '@wardtally/domain';
 import type { ObservationsApi } from '../../src/services/api/observationsApi';
 import { completeApi } from './completeApi';
 import type { FakeConnection } from './types';
-
-function getById<Item extends { id: string }>(
-  items: readonly Item[],
-  id: string,
-  recordLabel: string,
-): Item {
-  const item = items.find(candidate => candidate.id === id);
-  if (!item) {
-    throw createNotFoundError(recordLabel);
-  }
-  return item;
-}
 
 function matchesFilter(
   observation: Observation,
@@ -64,7 +52,7 @@ export class FakeObservations {
         handleRequest(trainee => {
           const observation = createObservation(input, {
             trainee,
-            epa: getById(catalog.epas, input.epaId, 'activity'),
+            epa: getRecordById(catalog.epas, input.epaId, 'activity'),
             supervisor: catalog.faculty.find(
               ({ id }) => id === input.supervisorId,
             ),
@@ -75,7 +63,7 @@ export class FakeObservations {
         }, metadata),
       completeObservation: (id, rating, metadata) =>
         handleRequest(user => {
-          const request = getById(
+          const request = getRecordById(
             this.listObservations(user.id),
             id,
             'observation',

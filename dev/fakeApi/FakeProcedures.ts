@@ -1,10 +1,10 @@
 import {
   confirmProcedureLogs,
-  createNotFoundError,
   createProcedureLog,
   filterProcedureLogs,
   getActionableLogStatus,
   getPrivilegeStatus,
+  getRecordById,
   PROCEDURE_LOG_PAGE_SIZE,
   PROCEDURE_LOG_STATUSES,
   rejectProcedureLog,
@@ -84,11 +84,7 @@ export class FakeProcedures {
   }
 
   private getLog(user: User, logId: string): ProcedureLog {
-    const log = this.listLogs(user.id).find(({ id }) => id === logId);
-    if (!log) {
-      throw createNotFoundError('log');
-    }
-    return log;
+    return getRecordById(this.listLogs(user.id), logId, 'log');
   }
 
   private getOverview({ id, role }: User): ProcedureLogOverview {

@@ -1,6 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { PagedQueryOptions } from '../services/cache/pagedQuery';
+import {
+  listPagedItems,
+  type PagedQueryOptions,
+} from '../services/cache/pagedQuery';
 import type { LoadState } from '../types/loadState';
 
 export interface PagedQuery<Item> extends LoadState {
@@ -12,10 +15,7 @@ export function usePagedQuery<Item>(
 ): PagedQuery<Item> {
   const query = useInfiniteQuery(options);
   const { data, error, refetch, isFetchingNextPage } = query;
-  const items = useMemo(
-    () => data?.pages.flatMap(page => page.items) ?? [],
-    [data],
-  );
+  const items = useMemo(() => listPagedItems(data), [data]);
 
   function loadMore(): void {
     if (query.hasNextPage && !isFetchingNextPage) {

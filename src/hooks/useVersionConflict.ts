@@ -1,4 +1,4 @@
-import { ApiError, VERSION_CONFLICT } from '@wardtally/domain';
+import { isVersionConflict, VERSION_CONFLICT } from '@wardtally/domain';
 import { useState } from 'react';
 import { isRejected } from '../services/outbox/items';
 import type { OutboxItem } from '../services/outbox/types';
@@ -25,7 +25,7 @@ export function useVersionConflict(
     isBaseStale:
       hasFormConflict || (failedItem !== undefined && isRejected(failedItem)),
     recordError(error) {
-      if (error instanceof ApiError && error.code === VERSION_CONFLICT) {
+      if (isVersionConflict(error)) {
         setHasFormConflict(true);
       }
     },

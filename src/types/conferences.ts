@@ -1,3 +1,4 @@
+import { SYNCED_LATE_LABEL } from '@wardtally/domain';
 import type { StatusDisplay } from './display';
 
 export type ConferencesRoutes = {
@@ -32,7 +33,7 @@ export const SCAN_STATUS_DISPLAY: Record<
 };
 
 export const SYNCED_LATE_DISPLAY: StatusDisplay = {
-  label: 'Synced late',
+  label: SYNCED_LATE_LABEL,
   tone: 'pending',
   icon: 'clock-alert-outline',
 };

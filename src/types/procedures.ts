@@ -1,9 +1,12 @@
-import type {
-  LogFieldType,
-  PrivilegeStatus,
-  ProcedureLogInput,
-  ProcedureLogStatus,
-  Supervision,
+import {
+  NO_TARGET_LABEL,
+  PRIVILEGE_STATUS_LABELS,
+  SUPERVISION_LABELS,
+  type LogFieldType,
+  type PrivilegeStatus,
+  type ProcedureLogInput,
+  type ProcedureLogStatus,
+  type Supervision,
 } from '@wardtally/domain';
 import type { StatusDisplay } from './display';
 
@@ -40,12 +43,15 @@ export const LOG_STATUS_DISPLAY: Record<ProcedureLogStatus, StatusDisplay> = {
 
 export const PRIVILEGE_STATUS_DISPLAY: Record<PrivilegeStatus, StatusDisplay> =
   {
-    in_progress: { label: 'In progress', tone: 'planned' },
-    achieved: { label: 'Achieved', tone: 'done' },
+    in_progress: {
+      label: PRIVILEGE_STATUS_LABELS.in_progress,
+      tone: 'planned',
+    },
+    achieved: { label: PRIVILEGE_STATUS_LABELS.achieved, tone: 'done' },
   };
 
 export const NO_TARGET_DISPLAY: StatusDisplay = {
-  label: 'No target set',
+  label: NO_TARGET_LABEL,
   tone: 'neutral',
 };
 
@@ -54,19 +60,19 @@ export const SUPERVISION_DISPLAY: Record<
   { label: string; description: string }
 > = {
   direct: {
-    label: 'Direct supervision',
+    label: SUPERVISION_LABELS.direct,
     description: 'The supervisor must be in the room.',
   },
   indirect_immediate: {
-    label: 'Indirect, immediately available',
+    label: SUPERVISION_LABELS.indirect_immediate,
     description: 'The supervisor must be on site and able to come at once.',
   },
   indirect_available: {
-    label: 'Indirect, supervisor available',
+    label: SUPERVISION_LABELS.indirect_available,
     description: 'The supervisor must be reachable and able to come in.',
   },
   oversight: {
-    label: 'Oversight',
+    label: SUPERVISION_LABELS.oversight,
     description: 'The supervisor reviews the case afterwards.',
   },
 };

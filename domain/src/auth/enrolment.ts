@@ -3,7 +3,7 @@ import { createTextSchema, idSchema } from '../common';
 import { programMemberSchema } from './people';
 import { roleSchema } from './schemas';
 
-export const MAX_ENROLMENT_EMAILS = 200;
+const MAX_ENROLMENT_EMAILS = 200;
 
 export const enrolmentRequestSchema = z.object({
   // Any text is accepted, so that one typo does not reject the whole list.
@@ -19,7 +19,7 @@ export const enrolmentRequestSchema = z.object({
 });
 export type EnrolmentRequest = z.infer<typeof enrolmentRequestSchema>;
 
-export const enrolmentOutcomeSchema = z.enum([
+const enrolmentOutcomeSchema = z.enum([
   'added',
   'reactivated',
   'already_member',
@@ -29,7 +29,7 @@ export const enrolmentOutcomeSchema = z.enum([
 ]);
 export type EnrolmentOutcome = z.infer<typeof enrolmentOutcomeSchema>;
 
-export const enrolmentResultSchema = z.object({
+const enrolmentResultSchema = z.object({
   email: z.string().describe('As given in the request.'),
   outcome: enrolmentOutcomeSchema,
   member: programMemberSchema

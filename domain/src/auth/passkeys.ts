@@ -36,7 +36,7 @@ export type PasskeyCreationOptions = z.infer<
   typeof passkeyCreationOptionsSchema
 >;
 
-export const passkeyAttestationSchema = z.object({
+const passkeyAttestationSchema = z.object({
   id: credentialIdSchema,
   response: z.object({
     clientDataJSON: binarySchema,

@@ -5,7 +5,7 @@ import { roleSchema, type Role } from './schemas';
 export const TRAINEE_ROLES = ['gme', 'ume'] as const;
 
 export function isTrainee({ role }: { role: Role }): boolean {
-  return role === 'gme' || role === 'ume';
+  return TRAINEE_ROLES.some(traineeRole => traineeRole === role);
 }
 
 export const personSchema = z.object({ id: idSchema, fullName: z.string() });

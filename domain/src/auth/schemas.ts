@@ -7,7 +7,7 @@ export const ROLES = ['gme', 'ume', 'faculty', 'coordinator'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   role: roleSchema,
   fullName: z.string(),
@@ -31,7 +31,7 @@ export const emailSchema = z
 export const PASSCODE_LENGTH = 8;
 export const PASSCODE_TTL_MINUTES = 10;
 
-export const passcodeChannelSchema = z.enum(['email', 'sms']);
+const passcodeChannelSchema = z.enum(['email', 'sms']);
 export type PasscodeChannel = z.infer<typeof passcodeChannelSchema>;
 
 export const signInMethodsSchema = z.object({
@@ -58,7 +58,7 @@ export const passcodeSignInRequestSchema = z.object({
 });
 export type PasscodeSignInRequest = z.infer<typeof passcodeSignInRequestSchema>;
 
-export const passkeySignInRequestSchema = z.object({
+const passkeySignInRequestSchema = z.object({
   email: emailSchema
     .optional()
     .describe('If given, the passkey must belong to this account.'),

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../common';
 
-export const SESSION_IDLE_DAYS = 30;
+const SESSION_IDLE_DAYS = 30;
 
 /** A session that was last active at or before this instant has expired. */
 export function getSessionIdleCutoff(now: Date): Date {

@@ -50,6 +50,10 @@ export function createDuplicateIdError(recordLabel: string): ApiError {
 
 export const VERSION_CONFLICT = 'version_conflict';
 
+export function isVersionConflict(error: unknown): boolean {
+  return error instanceof ApiError && error.code === VERSION_CONFLICT;
+}
+
 export function assertVersion(
   record: { version: number },
   expectedVersion: number,

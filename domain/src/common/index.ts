@@ -2,5 +2,6 @@ export * from './apiError';
 export * from './dates';
 export * from './fileFormats';
 export * from './format';
+export * from './records';
 export * from './schemas';
 export * from './search';

@@ -1,6 +1,6 @@
 // Each command validates a trainee's change and returns the resulting entry,
 // or throws an ApiError.
-import { ApiError, assertVersion, createNotFoundError } from '../common';
+import { ApiError, assertVersion, getRecordById } from '../common';
 import { isDateEditable } from './editWindow';
 import type { HourEntry, HourEntryUpdate, NewHourEntry } from './schemas';
 import {
@@ -19,11 +19,7 @@ import {
 } from './validation';
 
 export function getHourEntry(id: string, context: HourRuleContext): HourEntry {
-  const entry = context.entries.find(candidate => candidate.id === id);
-  if (!entry) {
-    throw createNotFoundError('entry');
-  }
-  return entry;
+  return getRecordById(context.entries, id, 'entry');
 }
 
 /** A scheduled shift blocks a save only if the trainee could and can edit it. */

@@ -8,7 +8,7 @@ import {
 import type { HourEntry } from './schemas';
 
 export const EDITABLE_PAST_DAYS = 13;
-export const VISIBLE_FUTURE_DAYS = 2;
+const VISIBLE_FUTURE_DAYS = 2;
 const EXPIRY_NOTICE_DAYS = 2;
 
 /** Up to this age, a queued write is validated against the date it was saved on. */

@@ -7,7 +7,7 @@ import {
 import { EDITABLE_PAST_DAYS, isDateEditable } from './editWindow';
 import type { HourEntry, HourFields } from './schemas';
 
-export const MAX_ENTRY_HOURS = 28;
+const MAX_ENTRY_HOURS = 28;
 
 export interface TimeInterval {
   start: string;

@@ -57,3 +57,13 @@ export function assertEpaCodeUnused(
     );
   }
 }
+
+/** Sorts "EPA 2" before "EPA 10". */
+export function sortByEpaCode<Item extends { code: string }>(
+  items: readonly Item[],
+): Item[] {
+  const collator = new Intl.Collator('en', { numeric: true });
+  return [...items].sort((first, second) =>
+    collator.compare(first.code, second.code),
+  );
+}

@@ -13,6 +13,20 @@ export const SUPERVISION_LEVELS = [
 export const supervisionSchema = z.enum(SUPERVISION_LEVELS);
 export type Supervision = z.infer<typeof supervisionSchema>;
 
+export const SUPERVISION_LABELS: Record<Supervision, string> = {
+  direct: 'Direct supervision',
+  indirect_immediate: 'Indirect, immediately available',
+  indirect_available: 'Indirect, supervisor available',
+  oversight: 'Oversight',
+};
+
+export const PRIVILEGE_STATUS_LABELS: Record<PrivilegeStatus, string> = {
+  in_progress: 'In progress',
+  achieved: 'Achieved',
+};
+
+export const NO_TARGET_LABEL = 'No target set';
+
 const targetSchema = z
   .int(TARGET_MESSAGE)
   .min(0, TARGET_MESSAGE)

@@ -7,7 +7,7 @@ const hourSnapshotSchema = hourFieldsSchema.extend({
 });
 export type HourSnapshot = z.infer<typeof hourSnapshotSchema>;
 
-export const hourHistoryEventSchema = z.object({
+const hourHistoryEventSchema = z.object({
   id: z.int(),
   action: z.string().describe('For example `hour_entry.approve`.'),
   actorName: z.string(),

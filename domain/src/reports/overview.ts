@@ -5,7 +5,7 @@ import { attendanceSummarySchema, targetSummarySchema } from './summaries';
 import { reportTraineeSchema } from './trainees';
 
 /** Half of the edit window, so that a reminder leaves time to catch up. */
-export const BEHIND_ON_HOURS_DAYS = 7;
+const BEHIND_ON_HOURS_DAYS = 7;
 
 const hoursOverviewSchema = z.object({
   meanWeeklyHours: z.number(),
@@ -18,7 +18,7 @@ const hoursOverviewSchema = z.object({
 export type HoursOverview = z.infer<typeof hoursOverviewSchema>;
 
 /** Hours and attendance cover the last 28 days. */
-export const traineeOverviewSchema = reportTraineeSchema.extend({
+const traineeOverviewSchema = reportTraineeSchema.extend({
   hours: hoursOverviewSchema.nullable().describe('Null for a student.'),
   targets: targetSummarySchema.nullable(),
   attendance: attendanceSummarySchema,
@@ -58,7 +58,7 @@ export function isBehindOnHours({
 }
 
 /** The reasons for which a trainee needs attention, most urgent first. */
-export const TRAINEE_CONCERNS = [
+const TRAINEE_CONCERNS = [
   'over_80',
   'behind',
   'violations',

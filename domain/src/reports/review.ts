@@ -26,7 +26,11 @@ import {
   type Evaluation,
 } from '../evaluations';
 import { getDurationMs, isCounted } from '../hours';
-import { addToEpaProgress, type Observation } from '../observations';
+import {
+  addToEpaProgress,
+  sortByEpaCode,
+  type Observation,
+} from '../observations';
 import { privilegeSchema } from '../procedures';
 import { targetSummarySchema, traineeConferenceSchema } from './summaries';
 import { supervisionOverrideSchema } from './supervision';
@@ -165,15 +169,13 @@ export function summarizeObservedActivities(
   const latestByEpa = new Map(
     observations.map(observation => [observation.epaId, observation]),
   );
-  return [...latestByEpa.values()]
-    .flatMap(({ epaId, epaCode, epaTitle }) =>
+  const activities = [...latestByEpa.values()].flatMap(
+    ({ epaId, epaCode, epaTitle }) =>
       progress
         .filter(item => item.epaId === epaId)
         .map(item => ({ ...item, code: epaCode, title: epaTitle })),
-    )
-    .sort((first, second) =>
-      first.code.localeCompare(second.code, 'en', { numeric: true }),
-    );
+  );
+  return sortByEpaCode(activities);
 }
 
 export function countReviewEvaluations({

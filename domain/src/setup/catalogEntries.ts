@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import {
   ApiError,
-  createNotFoundError,
   createTextSchema,
   formatCount,
   idSchema,
@@ -60,18 +59,6 @@ export type NewProcedure = z.infer<typeof newProcedureSchema>;
 export const procedureUpdateSchema =
   procedureFieldsSchema.extend(entryUpdateShape);
 export type ProcedureUpdate = z.infer<typeof procedureUpdateSchema>;
-
-export function getCatalogEntry<Entry extends CatalogEntry>(
-  entries: readonly Entry[],
-  id: string,
-  recordLabel: string,
-): Entry {
-  const entry = entries.find(other => other.id === id);
-  if (!entry) {
-    throw createNotFoundError(recordLabel);
-  }
-  return entry;
-}
 
 /** Ignores case and accents, as searches and schedule imports do. */
 export function assertCatalogNameUnused(

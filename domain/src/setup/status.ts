@@ -8,7 +8,7 @@ const OPTIONAL_STEPS = ['procedures', 'targets', 'forms', 'epas'] as const;
 export const SETUP_STEPS = [...REQUIRED_STEPS, ...OPTIONAL_STEPS] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
-export const formerAssigneeSchema = personSchema.extend({
+const formerAssigneeSchema = personSchema.extend({
   waitingCount: z.int(),
 });
 export type FormerAssignee = z.infer<typeof formerAssigneeSchema>;

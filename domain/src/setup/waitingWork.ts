@@ -6,7 +6,7 @@ import { ApiError, createPageSchema, idSchema, instantSchema } from '../common';
 export const MAX_WAITING_ITEMS = 200;
 
 /** Open work whose assignee was deactivated or has a role that cannot do it. */
-export const waitingItemSchema = z.object({
+const waitingItemSchema = z.object({
   id: idSchema,
   kind: z.enum(['procedure_log', 'evaluation', 'observation']),
   title: z.string().describe('The name of the procedure, form or activity.'),

@@ -38,3 +38,34 @@ export async function fetchAllPages<Item>(
   } while (cursor);
   return items;
 }
+
+export function listPagedItems<Item>(
+  data: InfiniteData<Page<Item>> | undefined,
+): Item[] {
+  return data?.pages.flatMap(page => page.items) ?? [];
+}
+
+/** Returns undefined for a list that is not loaded, which leaves it uncached. */
+export function updatePages<Item>(
+  data: PagedData<Item> | undefined,
+  updateItems: (items: Item[], pageIndex: number) => Item[],
+): PagedData<Item> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page, pageIndex) => ({
+        ...page,
+        items: updateItems(page.items, pageIndex),
+      })),
+    }
+  );
+}
+
+export function updateFirstPage<Item>(
+  data: PagedData<Item> | undefined,
+  updateItems: (items: Item[]) => Item[],
+): PagedData<Item> | undefined {
+  return updatePages(data, (items, pageIndex) =>
+    pageIndex === 0 ? updateItems(items) : items,
+  );
+}

@@ -1,6 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AttendanceRecord, ScanResult } from '@wardtally/domain';
-import type { PagedData } from '../cache/pagedQuery';
+import {
+  listPagedItems,
+  updateFirstPage,
+  type PagedData,
+} from '../cache/pagedQuery';
 
 export const CONFERENCES_QUERY_KEY = ['conferences'];
 export const CONFERENCE_LIST_QUERY_KEY = ['conferences', 'list'];
@@ -16,15 +20,11 @@ export interface CompletedScan extends ScanResult {
 }
 
 function prependRecord(
-  data: PagedData<AttendanceRecord>,
+  data: PagedData<AttendanceRecord> | undefined,
   record: AttendanceRecord,
-): PagedData<AttendanceRecord> {
-  if (data.pages.some(page => page.items.some(({ id }) => id === record.id))) {
-    return data;
-  }
-  const [firstPage, ...otherPages] = data.pages;
-  const items = [record, ...firstPage.items];
-  return { ...data, pages: [{ ...firstPage, items }, ...otherPages] };
+): PagedData<AttendanceRecord> | undefined {
+  const isListed = listPagedItems(data).some(({ id }) => id === record.id);
+  return isListed ? data : updateFirstPage(data, items => [record, ...items]);
 }
 
 export function cacheCompletedScan(
@@ -34,6 +34,6 @@ export function cacheCompletedScan(
   queryClient.setQueryData(LAST_SCAN_QUERY_KEY, scan);
   queryClient.setQueryData<PagedData<AttendanceRecord>>(
     ATTENDANCE_QUERY_KEY,
-    data => data && prependRecord(data, scan.attendance),
+    data => prependRecord(data, scan.attendance),
   );
 }

@@ -10,6 +10,7 @@ import type { Api } from '../api';
 import {
   buildPagedQuery,
   fetchAllPages,
+  updatePages,
   type PagedData,
   type PagedQueryOptions,
 } from '../cache/pagedQuery';
@@ -63,13 +64,9 @@ function updateCachedPages(
     queryClient.setQueryData<PagedData<Evaluation>>(
       getListQueryKey(view),
       data =>
-        data && {
-          ...data,
-          pages: data.pages.map((page, index) => ({
-            ...page,
-            items: updateItems(page.items, view, index),
-          })),
-        },
+        updatePages(data, (items, pageIndex) =>
+          updateItems(items, view, pageIndex),
+        ),
     );
   }
 }

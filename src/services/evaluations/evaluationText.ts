@@ -14,8 +14,8 @@ import {
   AUDIENCE_LABELS,
   EVALUATION_STATUS_DISPLAY,
 } from '../../types/evaluations';
-import { toDeviceLocal } from '../deviceTime';
-import { formatDateWithYear, formatShortDate } from '../format';
+import { formatShortDate } from '../format';
+import { formatInstantDate } from '../observations/observationFormat';
 
 export function formatAnswer(
   { scaleMax }: EvaluationQuestion,
@@ -41,7 +41,7 @@ export function describeEvaluationDate({
   completedAt,
 }: Evaluation): string {
   return completedAt
-    ? formatDateWithYear(toDeviceLocal(completedAt).date)
+    ? formatInstantDate(completedAt)
     : `Due ${formatShortDate(dueAt)}`;
 }
 

@@ -6,7 +6,7 @@ import {
   type ViolationExplanation,
   type ViolationRecord,
 } from '@wardtally/domain';
-import type { PagedData } from '../cache/pagedQuery';
+import { updatePages, type PagedData } from '../cache/pagedQuery';
 import { formatDateRange } from '../format';
 import type { OutboxKind } from '../outbox/types';
 import { LEAVE_QUERY_KEY, VIOLATIONS_QUERY_KEY } from './hourQueries';
@@ -43,14 +43,7 @@ export const saveExplanationKind: OutboxKind<
         : violation;
     queryClient.setQueryData<PagedData<ViolationRecord>>(
       VIOLATIONS_QUERY_KEY,
-      data =>
-        data && {
-          ...data,
-          pages: data.pages.map(page => ({
-            ...page,
-            items: page.items.map(applyExplanation),
-          })),
-        },
+      data => updatePages(data, items => items.map(applyExplanation)),
     );
   },
   describeItem: ({ rule, text }) => ({

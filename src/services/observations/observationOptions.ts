@@ -1,26 +1,11 @@
 import type { Epa, Person } from '@wardtally/domain';
 import type { SelectOption } from '../../types/display';
 import type { ObservationRow } from '../../types/observations';
+import { toPersonOption } from '../evaluations/evaluationText';
+import { moveRecentFirst } from '../recentOptions';
 
 export const UNLISTED_SUPERVISOR = 'unlisted';
-const MAX_RECENT_OPTIONS = 4;
-
-/** `usedValues` is ordered from the most recent use, and may have repeats. */
-function moveRecentFirst(
-  options: readonly SelectOption[],
-  usedValues: readonly (string | null)[],
-): SelectOption[] {
-  const recentOptions = [...new Set(usedValues)]
-    .flatMap(value => options.filter(option => option.value === value))
-    .slice(0, MAX_RECENT_OPTIONS);
-  return [
-    ...recentOptions.map(option => ({
-      ...option,
-      description: [option.description, 'Recent'].filter(Boolean).join(' · '),
-    })),
-    ...options.filter(option => !recentOptions.includes(option)),
-  ];
-}
+const RECENT_SETTINGS = { maxCount: 4, labelPosition: 'end' } as const;
 
 export function listEpaOptions(
   epas: readonly Epa[],
@@ -33,6 +18,7 @@ export function listEpaOptions(
       description: code,
     })),
     history.map(row => row.observation.epaId),
+    RECENT_SETTINGS,
   );
 }
 
@@ -42,8 +28,9 @@ export function listSupervisorOptions(
 ): SelectOption[] {
   return [
     ...moveRecentFirst(
-      faculty.map(({ id, fullName }) => ({ value: id, label: fullName })),
+      faculty.map(toPersonOption),
       history.map(row => row.observation.supervisorId),
+      RECENT_SETTINGS,
     ),
     {
       value: UNLISTED_SUPERVISOR,

@@ -4,7 +4,7 @@ import {
   type EpaProgress,
   type Observation,
 } from '@wardtally/domain';
-import type { PagedData } from '../cache/pagedQuery';
+import { updateFirstPage, type PagedData } from '../cache/pagedQuery';
 
 export const OBSERVATIONS_QUERY_KEY = ['observations'];
 export const OBSERVATION_HISTORY_QUERY_KEY = ['observations', 'history'];
@@ -18,13 +18,7 @@ export function cacheObservation(
 ): void {
   queryClient.setQueryData<PagedData<Observation>>(
     OBSERVATION_HISTORY_QUERY_KEY,
-    history =>
-      history && {
-        ...history,
-        pages: history.pages.map((page, index) =>
-          index === 0 ? { ...page, items: [observation, ...page.items] } : page,
-        ),
-      },
+    history => updateFirstPage(history, items => [observation, ...items]),
   );
   queryClient.setQueryData<EpaProgress[]>(
     EPA_PROGRESS_QUERY_KEY,

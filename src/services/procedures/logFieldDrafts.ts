@@ -28,7 +28,7 @@ export function toFieldDraft(field: LogField): LogFieldDraft {
   return { ...field, options: field.options.join('\n') };
 }
 
-export function fromFieldDraft(draft: LogFieldDraft): LogField {
+function fromFieldDraft(draft: LogFieldDraft): LogField {
   const lines = draft.type === 'select' ? draft.options.split('\n') : [];
   return { ...draft, options: lines.map(line => line.trim()).filter(Boolean) };
 }

@@ -3,8 +3,10 @@ import type { Catalog, ProcedureLog } from '@wardtally/domain';
 import type { SelectOption } from '../../types/display';
 import type { LogPreset } from '../../types/procedures';
 import { listLocationOptions } from '../catalog';
+import { toPersonOption } from '../evaluations/evaluationText';
+import { moveRecentFirst } from '../recentOptions';
 
-const MAX_RECENT_OPTIONS = 5;
+const RECENT_SETTINGS = { maxCount: 5, labelPosition: 'start' } as const;
 const MAX_REPEATABLE_LOGS = 3;
 
 /** Omits retired and withdrawn procedures, except the selected one. */
@@ -23,10 +25,7 @@ export function listProcedureOptions(
 }
 
 export function listObserverOptions(catalog: Catalog): SelectOption[] {
-  return catalog.faculty.map(({ id, fullName }) => ({
-    value: id,
-    label: fullName,
-  }));
+  return catalog.faculty.map(toPersonOption);
 }
 
 export function sortRecentFirst(
@@ -34,16 +33,8 @@ export function sortRecentFirst(
   recentLogs: readonly ProcedureLog[],
   property: 'locationId' | 'procedureId' | 'observerId',
 ): SelectOption[] {
-  const recentOptions = [...new Set(recentLogs.map(log => log[property]))]
-    .flatMap(id => options.filter(option => option.value === id))
-    .slice(0, MAX_RECENT_OPTIONS);
-  return [
-    ...recentOptions.map(option => ({
-      ...option,
-      description: ['Recent', option.description].filter(Boolean).join(' · '),
-    })),
-    ...options.filter(option => !recentOptions.includes(option)),
-  ];
+  const usedIds = recentLogs.map(log => log[property]);
+  return moveRecentFirst(options, usedIds, RECENT_SETTINGS);
 }
 
 function findValue(

@@ -2,7 +2,11 @@
 // lists stay in memory and fall back to it.
 import type { QueryClient } from '@tanstack/react-query';
 import type { ProcedureLog, ProcedureLogOverview } from '@wardtally/domain';
-import type { PagedData } from '../cache/pagedQuery';
+import {
+  listPagedItems,
+  updateFirstPage,
+  type PagedData,
+} from '../cache/pagedQuery';
 
 export const LOGS_QUERY_KEY = ['procedureLogs'];
 export const LOG_OVERVIEW_QUERY_KEY = ['procedureLogs', 'overview'];
@@ -29,8 +33,7 @@ export function findCachedLog(
   );
   const copies = queryClient
     .getQueriesData<PagedData<ProcedureLog>>({ queryKey: LOG_LIST_QUERY_KEY })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(page => page.items)
+    .flatMap(([, list]) => listPagedItems(list))
     .concat(overview?.logs ?? [])
     .filter(log => log.id === logId);
   return mergeLogs(copies).at(0);
@@ -51,16 +54,6 @@ function addToOverview(
   };
 }
 
-/** Readers merge, filter and sort all pages, so the first can hold any log. */
-function addToList(
-  list: PagedData<ProcedureLog>,
-  savedLogs: readonly ProcedureLog[],
-): PagedData<ProcedureLog> {
-  const [firstPage, ...laterPages] = list.pages;
-  const items = mergeLogs([...firstPage.items, ...savedLogs]);
-  return { ...list, pages: [{ ...firstPage, items }, ...laterPages] };
-}
-
 export function upsertCachedLogs(
   queryClient: QueryClient,
   savedLogs: readonly ProcedureLog[],
@@ -69,9 +62,10 @@ export function upsertCachedLogs(
     LOG_OVERVIEW_QUERY_KEY,
     overview => overview && addToOverview(overview, savedLogs),
   );
+  // Readers merge, filter and sort all pages, so the first can hold any log.
   queryClient.setQueriesData<PagedData<ProcedureLog>>(
     { queryKey: LOG_LIST_QUERY_KEY },
-    list => list && addToList(list, savedLogs),
+    list => updateFirstPage(list, logs => mergeLogs([...logs, ...savedLogs])),
   );
   for (const log of savedLogs) {
     queryClient.setQueriesData<ProcedureLog>(

@@ -1,6 +1,6 @@
 import {
-  createNotFoundError,
   createProcedureLog,
+  getRecordById,
   updateProcedureLog,
   type Catalog,
   type LogFieldSet,
@@ -21,18 +21,6 @@ interface LogEdit {
   fieldSet: LogFieldSet;
 }
 
-function getById<Item extends { id: string }>(
-  items: readonly Item[],
-  id: string,
-  recordLabel: string,
-): Item {
-  const item = items.find(candidate => candidate.id === id);
-  if (!item) {
-    throw createNotFoundError(recordLabel);
-  }
-  return item;
-}
-
 export function buildLogContext(
   catalog: Catalog,
   trainee: Person,
@@ -41,9 +29,13 @@ export function buildLogContext(
   return {
     now: new Date().toISOString(),
     trainee,
-    observer: getById(catalog.faculty, input.observerId, 'observer'),
-    procedure: getById(catalog.procedures, input.procedureId, 'procedure'),
-    location: getById(catalog.locations, input.locationId, 'location'),
+    observer: getRecordById(catalog.faculty, input.observerId, 'observer'),
+    procedure: getRecordById(
+      catalog.procedures,
+      input.procedureId,
+      'procedure',
+    ),
+    location: getRecordById(catalog.locations, input.locationId, 'location'),
   };
 }
 

@@ -1,13 +1,11 @@
 import {
   createNotFoundError,
+  sortByEpaCode,
   type Epa,
   type EpaVersion,
   type NewEpa,
 } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
-
-/** Sorts "EPA 2" before "EPA 10". */
-const codeCollator = new Intl.Collator('en', { numeric: true });
 
 export async function listEpas(
   database: Queryable,
@@ -18,9 +16,7 @@ export async function listEpas(
     .select(['id', 'code', 'title', 'levels', 'retired', 'version'])
     .where('programId', '=', programId)
     .execute();
-  return epas.sort((first, second) =>
-    codeCollator.compare(first.code, second.code),
-  );
+  return sortByEpaCode(epas);
 }
 
 /** Serializes the edits of a program's coordinators until the transaction ends. */

@@ -1,16 +1,11 @@
-import type {
-  Attendance,
-  Privilege,
-  ReviewPrivilege,
-  Supervision,
+import {
+  NO_TARGET_LABEL,
+  PRIVILEGE_STATUS_LABELS,
+  SYNCED_LATE_LABEL,
+  type Attendance,
+  type Privilege,
+  type ReviewPrivilege,
 } from '@wardtally/domain';
-
-export const SUPERVISION_LABELS: Record<Supervision, string> = {
-  direct: 'Direct supervision',
-  indirect_immediate: 'Indirect, immediately available',
-  indirect_available: 'Indirect, supervisor available',
-  oversight: 'Oversight',
-};
 
 /** Formats "did_not_work" as "Did not work". */
 export function formatEnumValue(value: string): string {
@@ -18,7 +13,7 @@ export function formatEnumValue(value: string): string {
 }
 
 export function formatPrivilegeStatus({ target, status }: Privilege): string {
-  return target > 0 ? formatEnumValue(status) : 'No target set';
+  return target > 0 ? PRIVILEGE_STATUS_LABELS[status] : NO_TARGET_LABEL;
 }
 
 /** Returns null unless the trainee currently has a level of their own. */
@@ -33,7 +28,7 @@ export function formatAttendanceStatus(attendance: Attendance | null): string {
     return 'Not recorded';
   }
   if (attendance.syncedLate) {
-    return 'Synced late';
+    return SYNCED_LATE_LABEL;
   }
   return attendance.source === 'manual' ? 'Added by coordinator' : 'Scanned';
 }

@@ -1,7 +1,7 @@
 import {
   assertCatalogEntryActive,
   assertDepartmentRetirable,
-  getCatalogEntry,
+  getRecordById,
   type CatalogEntry,
   type Department,
   type DepartmentFields,
@@ -125,7 +125,7 @@ export const PROCEDURE_KIND: CatalogEntryKind<Procedure, ProcedureFields> = {
     );
     for (const id of addedIds) {
       assertCatalogEntryActive(
-        getCatalogEntry(locations, id, 'location'),
+        getRecordById(locations, id, 'location'),
         'location',
       );
     }

@@ -2,13 +2,13 @@ import {
   formatAttendanceSummary,
   formatCount,
   summarizeAttendance,
+  SUPERVISION_LABELS,
   type ReviewPrivilege,
 } from '@wardtally/domain';
 import {
   formatAttendanceStatus,
   formatPrivilegeStatus,
   getOverrideReason,
-  SUPERVISION_LABELS,
 } from '../labels';
 import { drawHeading, type Pdf } from './layout';
 import { formatDate, type Packet } from './packet';

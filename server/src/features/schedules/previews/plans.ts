@@ -11,6 +11,7 @@ import {
 } from '@wardtally/domain';
 import type { Queryable } from '../../../db/database';
 import type { RequestContext } from '../../../http/request-context';
+import { groupRowsByUser } from '../../reports/queries/user-lookup';
 import { ShiftTimeConverter } from '../shift-time-converter';
 import type { EntryChange } from '../shifts/shift-changes';
 import {
@@ -21,18 +22,6 @@ import {
 
 export interface TraineePlan extends SchedulePlan {
   trainee: Person;
-}
-
-function groupByUserId<Item extends { userId: string }>(
-  items: readonly Item[],
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item.userId) ?? [];
-    group.push(item);
-    groups.set(item.userId, group);
-  }
-  return groups;
 }
 
 export function listDraftUserIds({ shifts }: ScheduleDraft): string[] {
@@ -68,14 +57,14 @@ export async function loadPlans(
   ]);
 
   const converter = new ShiftTimeConverter(user.programTimeZone);
-  const shiftsByUserId = groupByUserId(shifts);
-  const entriesByUserId = groupByUserId(entries);
+  const getUserShifts = groupRowsByUser(shifts);
+  const getUserEntries = groupRowsByUser(entries);
   return trainees.map(trainee => ({
     trainee,
     ...planSchedule(
-      { ...draft, shifts: shiftsByUserId.get(trainee.id) ?? [] },
+      { ...draft, shifts: getUserShifts(trainee.id) },
       {
-        entries: entriesByUserId.get(trainee.id) ?? [],
+        entries: getUserEntries(trainee.id),
         publishedByEntryId,
         range,
         now: now.toISOString(),
