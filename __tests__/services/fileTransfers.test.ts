@@ -27,7 +27,7 @@ beforeEach(async () => {
   httpServer = createServer(async (request, response) => {
     const body = await text(request);
     response.setHeader('connection', 'close');
-    if (request.headers.authorization !== 'Bearer fresh') {
+    if (request.headers.authorization !== 'Bearer renewed') {
       response.writeHead(401).end();
       return;
     }
@@ -41,7 +41,7 @@ beforeEach(async () => {
   let accessToken = 'expired';
   client = new HttpClient(`http://127.0.0.1:${httpServer.address().port}`, {
     getAccessToken: async () => accessToken,
-    invalidateAccessToken: () => (accessToken = 'fresh'),
+    invalidateAccessToken: () => (accessToken = 'renewed'),
   });
 });
 

@@ -8,7 +8,7 @@ import { SessionTokens } from '../../src/services/session/SessionTokens';
 const UNAUTHENTICATED = [401, { code: 'unauthenticated', message: 'Sign in.' }];
 const REFRESHED = [
   200,
-  { accessToken: 'fresh', refreshToken: 'next', user: FAKE_USERS[0] },
+  { accessToken: 'renewed', refreshToken: 'next', user: FAKE_USERS[0] },
 ];
 
 let httpServer;
@@ -49,7 +49,9 @@ afterEach(() => new Promise(resolve => httpServer.close(resolve)));
 it('makes one refresh for six calls with an expired token', async () => {
   const catalog = createFakeCatalog();
   respondToCall = ({ headers }) =>
-    headers.authorization === 'Bearer fresh' ? [200, catalog] : UNAUTHENTICATED;
+    headers.authorization === 'Bearer renewed'
+      ? [200, catalog]
+      : UNAUTHENTICATED;
 
   const responses = await Promise.all(
     Array.from({ length: 6 }, () => api.catalog.getCatalog()),

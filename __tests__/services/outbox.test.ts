@@ -44,7 +44,7 @@ async function queueOffline(...requests) {
   await device.session.outbox.syncNow();
 }
 
-async function reconnect() {
+async function reconnectDevice() {
   await device.session.outbox.syncNow();
   device.setOnline(true);
   await device.session.outbox.syncNow();
@@ -166,7 +166,7 @@ describe('queued offline', () => {
     );
 
     await device.restart();
-    await reconnect();
+    await reconnectDevice();
 
     expect(listServerEntries()).toMatchObject([
       { id, ...editedFields, status: 'approved', version: 3 },
@@ -177,7 +177,7 @@ describe('queued offline', () => {
     await queueOffline(buildCreate(-13));
     jest.setSystemTime(Date.now() + 20 * DAY_MS);
 
-    await reconnect();
+    await reconnectDevice();
 
     expect(listServerEntries()).toHaveLength(1);
   });
@@ -194,7 +194,7 @@ describe('an item rejected later', () => {
       buildCreate(-1, otherId),
     );
     server.writeErrors.push(REJECTION);
-    await reconnect();
+    await reconnectDevice();
   });
 
   it('does not hold up the next item', () => {
@@ -276,7 +276,7 @@ describe('after sign-out', () => {
     await signOutOffline(false);
 
     const intern = await device.signIn('intern');
-    await reconnect();
+    await reconnectDevice();
 
     expect(device.outboxItems).toEqual([]);
     expect([
@@ -294,7 +294,7 @@ describe('after sign-out', () => {
       await signOutOffline(discardUnsent);
 
       await device.signIn('resident');
-      await reconnect();
+      await reconnectDevice();
 
       expect(listServerEntries()).toHaveLength(expectedCount);
     },

@@ -20,7 +20,7 @@ function parseExample(overrides = {}) {
 }
 
 it('reports every invalid setting at once', () => {
-  const parse = () =>
+  const parseInvalidConfig = () =>
     parseProductionConfig({
       APP_SECRET: 'short',
       PORT: 'http',
@@ -28,11 +28,13 @@ it('reports every invalid setting at once', () => {
       LDAP_URL: 'ldap://ldap.example.org',
     });
 
-  expect(parse).toThrow('DATABASE_URL: is required');
-  expect(parse).toThrow('SMTP_URL: is required');
-  expect(parse).toThrow('LDAP_URL: must start with ldaps://');
-  expect(parse).toThrow('APP_SECRET: must have at least 32 characters');
-  expect(parse).toThrow('PORT:');
+  expect(parseInvalidConfig).toThrow('DATABASE_URL: is required');
+  expect(parseInvalidConfig).toThrow('SMTP_URL: is required');
+  expect(parseInvalidConfig).toThrow('LDAP_URL: must start with ldaps://');
+  expect(parseInvalidConfig).toThrow(
+    'APP_SECRET: must have at least 32 characters',
+  );
+  expect(parseInvalidConfig).toThrow('PORT:');
 });
 
 it.each([

@@ -76,11 +76,3 @@ export function putForm(coordinator, form, changes) {
 export async function listItems(user, route) {
   return (await user.api.get(`/api/${route}`)).body.items;
 }
-
-export function deactivateUser(server, user) {
-  return server.database
-    .updateTable('users')
-    .set({ deactivatedAt: server.clock.now().toISOString() })
-    .where('id', '=', user.id)
-    .execute();
-}

@@ -87,14 +87,6 @@ class ObservationFixture {
     await this.server.signIn(this.resident);
     await this.server.signIn(this.supervisor);
   }
-
-  deactivateSupervisor() {
-    return this.server.database
-      .updateTable('users')
-      .set({ deactivatedAt: this.server.clock.now().toISOString() })
-      .where('id', '=', this.supervisor.id)
-      .execute();
-  }
 }
 
 export function setUpObservationFixture(server) {

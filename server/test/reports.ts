@@ -26,7 +26,7 @@ import { extractPdfText } from './pdf-text';
 export const LOG_FIELD_VALUE = 'Left-sided effusion';
 
 /** Returns 17:00 UTC, which is on the same date in the program's zone. */
-function getInstant(dayOffset) {
+function getMiddayInstant(dayOffset) {
   return `${addDays(TODAY, dayOffset)}T17:00:00.000Z`;
 }
 
@@ -86,7 +86,7 @@ export async function insertPastConference(
   { attendee = undefined, syncedLate = false, isDeleted = false } = {},
 ) {
   const id = randomUUID();
-  const start = getInstant(dayOffset);
+  const start = getMiddayInstant(dayOffset);
   await server.database
     .insertInto('conferences')
     .values({
@@ -122,7 +122,7 @@ export async function completeEvaluation(form, evaluator, subject, answers) {
 }
 
 /** Chest tube reaches its target of 3; one of the three is 200 days old. */
-export async function insertProcedureHistory(server, trainee, observer) {
+async function insertProcedureHistory(server, trainee, observer) {
   const procedureIds = await insertProcedures(server.database, server.program, [
     { name: 'Chest tube', locations: ['Main OR'], target: 3 },
     { name: 'Paracentesis', locations: ['Main OR'], target: 5 },
@@ -152,7 +152,7 @@ export async function insertProcedureHistory(server, trainee, observer) {
       procedureId: procedureIds['Chest tube'],
       location: 'Main OR',
       observerId: observer.id,
-      performedAt: getInstant(dayOffset),
+      performedAt: getMiddayInstant(dayOffset),
       fields: { note: LOG_FIELD_VALUE },
       status,
     })),
@@ -182,7 +182,7 @@ export async function insertFullHistory(server, trainee, faculty) {
       trainee,
       supervisor: faculty,
       epa,
-      observedAt: new Date(getInstant(index - 5)),
+      observedAt: new Date(getMiddayInstant(index - 5)),
       rating: { level, comment: '' },
       isOnDevice: true,
       isDisputed: level === 4,

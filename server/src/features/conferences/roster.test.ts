@@ -45,11 +45,8 @@ it('lists the present and absent trainees of the program by name', async () => {
 it('lists a deactivated trainee only if they attended', async () => {
   const student = await server.createUser('ume');
   await scanCurrentCode(resident, coordinator, conference);
-  await server.database
-    .updateTable('users')
-    .set({ deactivatedAt: NOW })
-    .where('id', 'in', [resident.id, student.id])
-    .execute();
+  await server.deactivateUser(resident);
+  await server.deactivateUser(student);
 
   expect(await listRosterEntries(coordinator, conference)).toMatchObject([
     { userId: resident.id },

@@ -50,13 +50,13 @@ it('skips a pair that already has the form with that due date', async () => {
 });
 
 it('assigns nothing if a person is from another program', async () => {
-  const outsider = await server.createUser('gme', {
+  const otherProgramResident = await server.createUser('gme', {
     program: await server.createProgram(),
   });
 
   const { status } = await postAssignment(coordinator, form, [
     [faculty, residents[0]],
-    [faculty, outsider],
+    [faculty, otherProgramResident],
   ]);
 
   expect(status).toBe(404);

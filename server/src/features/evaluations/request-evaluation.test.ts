@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
-  deactivateUser,
   insertForm,
   listItems,
   postCompletion,
@@ -161,7 +160,7 @@ it.each([
 ])(
   '%s the evaluator was deactivated',
   async (_name, queuedSeconds, expectedStatus) => {
-    await deactivateUser(server, faculty);
+    await server.deactivateUser(faculty);
 
     const { status } = await postRequest(student, request, {
       'queued-seconds': queuedSeconds,

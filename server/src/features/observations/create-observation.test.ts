@@ -119,7 +119,7 @@ describe('by request', () => {
 });
 
 it('accepts an observation queued before its supervisor was deactivated', async () => {
-  await fixture.deactivateSupervisor();
+  await server.deactivateUser(fixture.supervisor);
 
   expect((await fixture.postOnDevice({}, buildQueuedHeaders(1))).status).toBe(
     201,

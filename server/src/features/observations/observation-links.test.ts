@@ -84,7 +84,7 @@ describe.each([
   });
 
   it('is invalid once the supervisor is deactivated', async () => {
-    await fixture.deactivateSupervisor();
+    await server.deactivateUser(fixture.supervisor);
 
     expectPage(await server.anonymous.get(path), 404, 'This link is not valid');
   });

@@ -116,9 +116,7 @@ describe('a target', () => {
 
   it('has no impact on deactivated trainees', async () => {
     await fixture.insertLogs(2);
-    await fixture.updateRow('users', fixture.resident.id, {
-      deactivatedAt: server.clock.now(),
-    });
+    await server.deactivateUser(fixture.resident);
 
     expect((await getImpact(3)).body.losingCount).toBe(0);
   });

@@ -125,9 +125,7 @@ describe('a new log', () => {
   });
 
   it('arrives after its observer was deactivated', async () => {
-    await fixture.updateRow('users', fixture.observer.id, {
-      deactivatedAt: server.clock.now(),
-    });
+    await server.deactivateUser(fixture.observer);
 
     expect((await fixture.postLog()).status).toBe(201);
   });
