@@ -4,7 +4,7 @@ import { SECOND_MS } from '@wardtally/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { SessionUser } from '../features/auth/sessions.queries';
-import { timeZoneSchema } from '../time-zones';
+import { timeZoneSchema, toLocalDateTime } from '../time-zones';
 import { createValidationError } from './validation';
 
 export interface IdempotentRequest {
@@ -57,6 +57,11 @@ export function buildRequestContext(
     timeZone: headers['time-zone'] ?? user.programTimeZone,
     idempotency: key ? { key, requestHash: hashRequest(request) } : undefined,
   };
+}
+
+/** Returns the device's current date. */
+export function getRequestDate({ now, timeZone }: RequestContext): string {
+  return toLocalDateTime(now, timeZone).date;
 }
 
 /**

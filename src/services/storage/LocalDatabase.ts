@@ -30,6 +30,10 @@ export class LocalDatabase {
   }
 
   runTransaction(statements: readonly SqlStatement[]): Promise<void> {
+    // One statement is atomic by itself, which saves two native calls.
+    if (statements.length === 1) {
+      return this.runStatement(statements[0].sql, statements[0].params);
+    }
     return this.queue.runTask(async () => {
       await this.connection.execAsync('begin immediate');
       try {

@@ -17,9 +17,11 @@ import { z } from 'zod';
 import { Database, type Queryable } from '../../db/database';
 import { assertIdUnused } from '../../db/new-ids';
 import { buildPage, decodeCursor } from '../../http/pagination';
-import type { RequestContext } from '../../http/request-context';
+import {
+  getRequestDate,
+  type RequestContext,
+} from '../../http/request-context';
 import { WriteService } from '../../http/write.service';
-import { toLocalDateTime } from '../../time-zones';
 import {
   deleteAssignment,
   getAssignmentForUpdate,
@@ -38,13 +40,14 @@ const AUDIT_FIELDS = ['formId', 'dueAt', 'totalCount'] as const;
 
 async function buildAssignedEvaluations(
   transaction: Queryable,
-  { user, now, timeZone }: RequestContext,
+  context: RequestContext,
   { formId, dueAt, pairs }: NewEvaluationAssignment,
 ): Promise<Evaluation[]> {
+  const { user, now } = context;
   const createdAt = now.toISOString();
   const form = await getFormForUpdate(transaction, user.programId, formId);
   assertEvaluationFormActive(form, createdAt);
-  assertEvaluationDueDate(dueAt, toLocalDateTime(now, timeZone).date);
+  assertEvaluationDueDate(dueAt, getRequestDate(context));
   const people = await listParticipants(
     transaction,
     user.programId,

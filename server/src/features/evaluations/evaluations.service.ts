@@ -18,10 +18,10 @@ import { Database, type Queryable } from '../../db/database';
 import { assertIdUnused } from '../../db/new-ids';
 import {
   getEffectiveTime,
+  getRequestDate,
   type RequestContext,
 } from '../../http/request-context';
 import { WriteService, type Write } from '../../http/write.service';
-import { toLocalDateTime } from '../../time-zones';
 import { buildReminderMail, buildRequestMail } from './evaluation-mail';
 import {
   findOpenRequest,
@@ -68,7 +68,7 @@ async function buildRequestedEvaluation(
   context: RequestContext,
   request: EvaluationRequest,
 ): Promise<Evaluation> {
-  const { user, now, timeZone } = context;
+  const { user } = context;
   const savedAt = getSaveTime(context);
   const form = await getForm(database, user.programId, request.formId);
   assertEvaluationFormActive(form, savedAt);
@@ -87,7 +87,7 @@ async function buildRequestedEvaluation(
       form: { ...form, ...questionSet },
       ...resolveEvaluationPair(request, people),
       // Counted from arrival, which is when the evaluator learns of the request.
-      dueAt: getDefaultEvaluationDueDate(toLocalDateTime(now, timeZone).date),
+      dueAt: getDefaultEvaluationDueDate(getRequestDate(context)),
       createdAt: savedAt,
     },
     user.id,

@@ -8,6 +8,7 @@ import {
 import type { Queryable } from '../../db/database';
 import {
   getEffectiveTime,
+  getRequestDate,
   type RequestContext,
 } from '../../http/request-context';
 import { toLocalDateTime } from '../../time-zones';
@@ -53,7 +54,7 @@ export async function loadHourRuleContext(
     userId: user.id,
     now: now.toISOString(),
     today,
-    arrivalDate: toLocalDateTime(now, timeZone).date,
+    arrivalDate: getRequestDate(context),
     loadedFrom,
     // An error message must not disclose a shift beyond the visible range.
     entries: [

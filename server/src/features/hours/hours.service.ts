@@ -23,9 +23,11 @@ import {
 import { z } from 'zod';
 import { Database } from '../../db/database';
 import { buildPage, decodeCursor } from '../../http/pagination';
-import type { RequestContext } from '../../http/request-context';
+import {
+  getRequestDate,
+  type RequestContext,
+} from '../../http/request-context';
 import { WriteService } from '../../http/write.service';
-import { toLocalDateTime } from '../../time-zones';
 import { getLocation } from '../catalog/catalog.queries';
 import { saveHourChanges } from './hour-changes';
 import { loadHourRuleContext } from './hour-rule-context';
@@ -42,11 +44,11 @@ export class HoursService {
   ) {}
 
   async listEntries(
-    { user, now, timeZone }: RequestContext,
+    context: RequestContext,
     query: HourEntryQuery,
   ): Promise<Page<HourEntry>> {
-    const visibleRange = getVisibleRange(toLocalDateTime(now, timeZone).date);
-    const entries = await listEntriesAfter(this.database, user.id, {
+    const visibleRange = getVisibleRange(getRequestDate(context));
+    const entries = await listEntriesAfter(this.database, context.user.id, {
       from: query.from ?? visibleRange.from,
       to: query.to && query.to < visibleRange.to ? query.to : visibleRange.to,
       sortKey: decodeCursor(query.cursor, sortKeySchema),

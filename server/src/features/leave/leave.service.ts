@@ -6,9 +6,11 @@ import {
   type Page,
 } from '@wardtally/domain';
 import { Database } from '../../db/database';
-import type { RequestContext } from '../../http/request-context';
+import {
+  getRequestDate,
+  type RequestContext,
+} from '../../http/request-context';
 import { WriteService } from '../../http/write.service';
-import { toLocalDateTime } from '../../time-zones';
 import { getSavedDate } from '../hours/hour-rule-context';
 import {
   deleteLeaveDays,
@@ -23,14 +25,10 @@ export class LeaveService {
     private readonly writes: WriteService,
   ) {}
 
-  async listLeaveDates({
-    user,
-    now,
-    timeZone,
-  }: RequestContext): Promise<Page<string>> {
-    const range = getLeaveRange(toLocalDateTime(now, timeZone).date);
+  async listLeaveDates(context: RequestContext): Promise<Page<string>> {
+    const range = getLeaveRange(getRequestDate(context));
     return {
-      items: await listLeaveDates(this.database, user.id, range),
+      items: await listLeaveDates(this.database, context.user.id, range),
       nextCursor: null,
     };
   }

@@ -14,7 +14,10 @@ import {
   type ReportTrainee,
 } from '@wardtally/domain';
 import { Database } from '../../db/database';
-import type { RequestContext } from '../../http/request-context';
+import {
+  getRequestDate,
+  type RequestContext,
+} from '../../http/request-context';
 import { WriteService } from '../../http/write.service';
 import { writeSheet } from '../../sheets/write-sheet';
 import { writePacket } from './packet/write-packet';
@@ -24,7 +27,7 @@ import {
   getTrainee,
   listTrainees,
 } from './queries/trainees.queries';
-import { createReportScope, getRequestDate } from './report-scope';
+import { createReportScope } from './report-scope';
 import { buildLogSheet } from './sheets/log-sheet';
 import { buildProgramSheet } from './sheets/program-sheet';
 import { TraineesService } from './trainees.service';

@@ -15,7 +15,10 @@ import {
   type TraineeOverview,
 } from '@wardtally/domain';
 import { Database } from '../../db/database';
-import type { RequestContext } from '../../http/request-context';
+import {
+  getRequestDate,
+  type RequestContext,
+} from '../../http/request-context';
 import { loadTraineeConferences } from './queries/attendance.queries';
 import { loadDutyRecords } from './queries/hours.queries';
 import {
@@ -24,7 +27,7 @@ import {
 } from './queries/overview.queries';
 import { loadTargetSummaries } from './queries/procedures.queries';
 import { listCurrentTrainees } from './queries/trainees.queries';
-import { createReportScope, getRequestDate } from './report-scope';
+import { createReportScope } from './report-scope';
 
 function buildHoursOverview(
   records: DutyRecords,

@@ -5,7 +5,10 @@ import {
   type ReportRangeQuery,
 } from '@wardtally/domain';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import type { RequestContext } from '../../http/request-context';
+import {
+  getRequestDate,
+  type RequestContext,
+} from '../../http/request-context';
 import { toInstant, toLocalDateTime } from '../../time-zones';
 
 /** The program and dates that a report covers. */
@@ -16,10 +19,6 @@ export interface ReportScope {
   range: DateRange;
   today: string;
   now: Date;
-}
-
-export function getRequestDate({ now, timeZone }: RequestContext): string {
-  return toLocalDateTime(now, timeZone).date;
 }
 
 export function createReportScope(

@@ -15,7 +15,10 @@ import {
 import { z } from 'zod';
 import { Database } from '../../db/database';
 import { buildPage, decodeCursor } from '../../http/pagination';
-import type { RequestContext } from '../../http/request-context';
+import {
+  getRequestDate,
+  type RequestContext,
+} from '../../http/request-context';
 import {
   listCompletedObservations,
   listEvaluationsOfTrainee,
@@ -31,7 +34,7 @@ import {
   loadTargetSummaries,
 } from './queries/procedures.queries';
 import { getTrainee, listTrainees } from './queries/trainees.queries';
-import { createReportScope, getRequestDate } from './report-scope';
+import { createReportScope } from './report-scope';
 
 const HISTORY_PAGE_SIZE = 50;
 const historySortKeySchema = z.tuple([z.coerce.number().pipe(z.int())]);

@@ -2,7 +2,7 @@ import type { TraineeConference } from '@wardtally/domain';
 import { matchAnyId } from '../../../db/columns';
 import type { Queryable } from '../../../db/database';
 import { matchInstantInRange, type ReportScope } from '../report-scope';
-import { groupRowsByUser, type UserLookup } from './user-lookup';
+import { groupRowsByUser, type UserLookup } from '../../../db/user-lookup';
 
 /**
  * Loads the conferences that each trainee attended or missed, oldest first.

@@ -13,7 +13,7 @@ import type { Queryable } from '../../../db/database';
 import { attachExplanations } from '../../violations/explanations.queries';
 import { listViolationsInRange } from '../../violations/violations.queries';
 import { selectLocalTimestamp, type ReportScope } from '../report-scope';
-import { groupRowsByUser, type UserLookup } from './user-lookup';
+import { groupRowsByUser, type UserLookup } from '../../../db/user-lookup';
 
 interface LocalEntry extends Pick<
   HourEntry,

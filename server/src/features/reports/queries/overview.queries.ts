@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { matchAnyId } from '../../../db/columns';
 import type { Queryable } from '../../../db/database';
 import type { ReportScope } from '../report-scope';
-import { groupRowsByUser, type UserLookup } from './user-lookup';
+import { groupRowsByUser, type UserLookup } from '../../../db/user-lookup';
 
 export const HOUR_REMINDER_ACTION = 'hour_reminder.send';
 

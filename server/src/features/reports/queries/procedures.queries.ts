@@ -17,7 +17,7 @@ import {
   type ReportScope,
 } from '../report-scope';
 import { listSupervisionOverrides } from './supervision.queries';
-import type { UserLookup } from './user-lookup';
+import type { UserLookup } from '../../../db/user-lookup';
 
 export interface NamedLog extends Pick<
   ProcedureLog,

@@ -11,7 +11,7 @@ import {
 } from '@wardtally/domain';
 import type { Queryable } from '../../../db/database';
 import type { RequestContext } from '../../../http/request-context';
-import { groupRowsByUser } from '../../reports/queries/user-lookup';
+import { groupRowsByUser } from '../../../db/user-lookup';
 import { ShiftTimeConverter } from '../shift-time-converter';
 import type { EntryChange } from '../shifts/shift-changes';
 import {
