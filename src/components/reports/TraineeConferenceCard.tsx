@@ -2,10 +2,10 @@ import type { TraineeConference } from '@wardtally/domain';
 import { memo, type ReactElement } from 'react';
 import { formatConferenceTime } from '../../services/conferences/conferenceFormat';
 import AppText from '../AppText';
+import AttendanceCard from '../AttendanceCard';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import Row from '../Row';
-import AttendanceCard from '../scan/AttendanceCard';
 import StatusPill from '../StatusPill';
 
 interface TraineeConferenceCardProps {

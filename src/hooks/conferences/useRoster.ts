@@ -3,8 +3,8 @@ import { SECOND_MS, type ConferenceRoster } from '@wardtally/domain';
 import { MEMORY_ONLY } from '../../services/cache/queryClient';
 import { ROSTER_QUERY_KEY } from '../../services/conferences/conferenceQueries';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useRefetchOnFocus } from '../useRefetchOnFocus';
 import { useSession } from '../useSession';
-import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 

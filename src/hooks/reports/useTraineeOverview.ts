@@ -1,7 +1,7 @@
 import type { TraineeOverview } from '@wardtally/domain';
 import { TRAINEE_OVERVIEW_QUERY_KEY } from '../../services/reports/reportQueries';
-import { useRefetchOnFocus } from '../conferences/useRefetchOnFocus';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useRefetchOnFocus } from '../useRefetchOnFocus';
 import { useSession } from '../useSession';
 
 export function useTraineeOverview(): ApiQuery<TraineeOverview[]> {

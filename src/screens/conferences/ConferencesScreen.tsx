@@ -1,19 +1,18 @@
 import { MINUTE_MS, type ConferencePeriod } from '@wardtally/domain';
 import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Button from '../../components/Button';
 import ConferenceCard from '../../components/conferences/ConferenceCard';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import ListBody from '../../components/ListBody';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
+import ScreenToolbar from '../../components/ScreenToolbar';
 import Tabs from '../../components/Tabs';
 import { useConferenceList } from '../../hooks/conferences/useConferenceList';
 import { useCurrentTime } from '../../hooks/conferences/useCurrentTime';
-import { useRefetchOnFocus } from '../../hooks/conferences/useRefetchOnFocus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useContentPadding } from '../../hooks/useContentPadding';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getLocationName } from '../../services/catalog';
 import { CONFERENCE_LIST_QUERY_KEY } from '../../services/conferences/conferenceQueries';
 import type { SelectOption } from '../../types/display';
@@ -38,7 +37,6 @@ const EMPTY_STATES: Record<ConferencePeriod, EmptyStateProps> = {
 
 export default function ConferencesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { paddingTop, paddingHorizontal } = useContentPadding();
   const [period, setPeriod] = useState<ConferencePeriod>('upcoming');
   const conferences = useConferenceList(period);
   const catalog = useCatalog().data;
@@ -52,9 +50,9 @@ export default function ConferencesScreen(): ReactElement {
 
   return (
     <Screen title="Conferences">
-      <View style={{ paddingTop, paddingHorizontal }}>
+      <ScreenToolbar>
         <Tabs options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
-      </View>
+      </ScreenToolbar>
       <ListBody
         key={period}
         loadState={conferences}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import AttendanceCard from '../../components/AttendanceCard';
 import Card from '../../components/Card';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import ListBody from '../../components/ListBody';
 import ListRow from '../../components/ListRow';
-import AttendanceCard from '../../components/scan/AttendanceCard';
 import Screen from '../../components/Screen';
 import SyncLabel from '../../components/SyncLabel';
 import { useAttendanceHistory } from '../../hooks/scan/useAttendanceHistory';

@@ -6,10 +6,10 @@ import DayStrip from '../../components/schedules/DayStrip';
 import WeekNavigator from '../../components/schedules/WeekNavigator';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
+import ScreenToolbar from '../../components/ScreenToolbar';
 import Tabs from '../../components/Tabs';
 import { useScheduleWeek } from '../../hooks/schedules/useScheduleWeek';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useContentPadding } from '../../hooks/useContentPadding';
 import type { SelectOption } from '../../types/display';
 import ShiftList from './ShiftList';
 import TraineeWeekList from './TraineeWeekList';
@@ -26,18 +26,17 @@ export default function SchedulesScreen(): ReactElement {
   const week = useScheduleWeek();
   const { selectedDate, selectDate } = week;
   const [tab, setTab] = useState<ScheduleTab>('week');
-  const { paddingTop, paddingHorizontal } = useContentPadding();
 
   return (
     <Screen title="Schedules">
-      <Column gap="sm" style={{ paddingTop, paddingHorizontal }}>
+      <ScreenToolbar>
         <Tabs options={TAB_OPTIONS} value={tab} onChange={setTab} />
         <WeekNavigator
           date={selectedDate}
           today={week.today}
           onChange={selectDate}
         />
-      </Column>
+      </ScreenToolbar>
       <Column isFlexible>
         {tab === 'week' ? (
           <ShiftList

@@ -3,13 +3,13 @@ import { memo, type ReactElement } from 'react';
 import {
   describeAttendance,
   formatConferenceTime,
-} from '../../services/conferences/conferenceFormat';
-import { SYNCED_LATE_DISPLAY } from '../../types/conferences';
-import AppText from '../AppText';
-import Card from '../Card';
-import ListRow from '../ListRow';
-import Row from '../Row';
-import StatusPill from '../StatusPill';
+} from '../services/conferences/conferenceFormat';
+import { SYNCED_LATE_DISPLAY } from '../types/conferences';
+import AppText from './AppText';
+import Card from './Card';
+import ListRow from './ListRow';
+import Row from './Row';
+import StatusPill from './StatusPill';
 
 interface AttendanceCardProps {
   record: AttendanceRecord;

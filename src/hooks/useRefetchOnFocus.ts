@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useSession } from '../useSession';
+import { useSession } from './useSession';
 
 /** Refetches stale queries on return to the screen. `queryKey` must be a constant. */
 export function useRefetchOnFocus(queryKey: QueryKey): void {
