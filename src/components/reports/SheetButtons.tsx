@@ -1,16 +1,14 @@
-import type { FileFormat, ReportSheetFormat } from '@wardtally/domain';
+import type { ReportSheetFormat } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 
 interface SheetButtonsProps {
-  pendingFormat: FileFormat | undefined;
   isDisabled: boolean;
   onPress(format: ReportSheetFormat): void;
 }
 
 export default function SheetButtons({
-  pendingFormat,
   isDisabled,
   onPress,
 }: SheetButtonsProps): ReactElement {
@@ -20,13 +18,13 @@ export default function SheetButtons({
         label="Export CSV"
         variant="secondary"
         isDisabled={isDisabled}
-        isLoading={pendingFormat === 'csv'}
+
         onPress={() => onPress('csv')}
       />
       <Button
         label="Export Excel"
         isDisabled={isDisabled}
-        isLoading={pendingFormat === 'xlsx'}
+
         onPress={() => onPress('xlsx')}
       />
     </ButtonRow>

@@ -5,14 +5,15 @@ import {
 } from '../../services/conferences/conferenceQueries';
 import { showErrorToast, showSuccessToast } from '../../services/toast';
 import { useAppNavigation } from '../useAppNavigation';
-import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import type { AsyncAction } from '../useAsyncAction';
 import { useDisclosure, type Disclosure } from '../useDisclosure';
 import { useOnlineWrite } from '../useOnlineWrite';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
+import { useSystemSheet, type SystemSheet } from '../useSystemSheet';
 
 export interface ConferenceActions {
-  shareLink: AsyncAction;
+  shareLink: SystemSheet;
   deletion: AsyncAction<[ConferenceDeletion]>;
   deleteDialog: Disclosure;
   openCode(): void;
@@ -28,10 +29,11 @@ export function useConferenceActions({
   const { shareUrl } = useServices();
   const deleteDialog = useDisclosure();
 
-  const shareLink = useAsyncAction(async () => {
-    const { url } = await session.api.conferences.getProjectorLink(id);
-    await shareUrl(url);
-  }, showErrorToast);
+  const shareLink = useSystemSheet({
+    fetchContent: () => session.api.conferences.getProjectorLink(id),
+    presentContent: ({ url }) => shareUrl(url),
+    onError: showErrorToast,
+  });
 
   const deletion = useOnlineWrite({
     send: (api, input: ConferenceDeletion, metadata) =>

@@ -10,9 +10,10 @@ import {
 import { useState } from 'react';
 import type { PickedFile } from '../../services/device/fileServices';
 import { showErrorToast } from '../../services/toast';
-import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
+import { useSystemSheet, type SystemSheet } from '../useSystemSheet';
 import { useOpenPreview } from './useOpenPreview';
 
 interface ScheduleImport {
@@ -23,7 +24,7 @@ interface ScheduleImport {
   /** Set while the server asks for the order of day and month. */
   dateOrderQuestion: string | undefined;
   error: Error | null;
-  downloadTemplate: AsyncAction<[ScheduleFileFormat]>;
+  downloadTemplate: SystemSheet<[ScheduleFileFormat]>;
 }
 
 interface Upload {
@@ -52,12 +53,12 @@ export function useScheduleImport(): ScheduleImport {
     }
   }, showErrorToast);
 
-  const downloadTemplate = useAsyncAction(
-    async (format: ScheduleFileFormat) => {
-      await saveAndOpenFile(await api.schedules.downloadTemplate(format));
-    },
-    showErrorToast,
-  );
+  const downloadTemplate = useSystemSheet({
+    fetchContent: (format: ScheduleFileFormat) =>
+      api.schedules.downloadTemplate(format),
+    presentContent: saveAndOpenFile,
+    onError: showErrorToast,
+  });
 
   const { error } = upload;
   const isQuestion =

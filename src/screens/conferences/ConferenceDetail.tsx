@@ -15,6 +15,7 @@ import DeleteConferenceDialog from '../../components/conferences/DeleteConferenc
 import RosterRow from '../../components/conferences/RosterRow';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import ListBody from '../../components/ListBody';
+import ProgressOverlay from '../../components/ProgressOverlay';
 import ScreenFooter from '../../components/ScreenFooter';
 import SearchField from '../../components/SearchField';
 import Tabs from '../../components/Tabs';
@@ -123,13 +124,14 @@ export default function ConferenceDetail({
               label="Projector link"
               icon="share-variant-outline"
               variant="secondary"
-              isLoading={shareLink.isPending}
+
               onPress={shareLink.run}
             />
             <Button label="Show code" onPress={openCode} />
           </ButtonRow>
         </ScreenFooter>
       )}
+      <ProgressOverlay {...shareLink.progressProps} />
       <CorrectionSheet form={correction} />
       <DeleteConferenceDialog
         isVisible={deleteDialog.isOpen}

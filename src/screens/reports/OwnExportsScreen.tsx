@@ -1,6 +1,7 @@
 import type { ReportKind } from '@wardtally/domain';
 import { useState, type ReactElement } from 'react';
 import ErrorNotice from '../../components/ErrorNotice';
+import ProgressOverlay from '../../components/ProgressOverlay';
 import PacketButton from '../../components/reports/PacketButton';
 import ReportKindField from '../../components/reports/ReportKindField';
 import ReportRangeFields from '../../components/reports/ReportRangeFields';
@@ -27,10 +28,7 @@ export default function OwnExportsScreen(): ReactElement {
   const download = useReportDownload();
 
   const { range } = rangeFields;
-  const buttonProps = {
-    pendingFormat: download.pendingFormat,
-    isDisabled: rangeFields.error !== undefined,
-  };
+  const isRangeInvalid = rangeFields.error !== undefined;
 
   return (
     <Screen title="Export my records">
@@ -42,22 +40,23 @@ export default function OwnExportsScreen(): ReactElement {
         <ErrorNotice error={download.error} />
         {kind === 'review-packet' ? (
           <PacketButton
-            {...buttonProps}
+            isDisabled={isRangeInvalid}
             onPress={() =>
-              download.run('pdf', reports => reports.downloadOwnPacket(range))
+              download.run(reports => reports.downloadOwnPacket(range))
             }
           />
         ) : (
           <SheetButtons
-            {...buttonProps}
+            isDisabled={isRangeInvalid}
             onPress={format =>
-              download.run(format, reports =>
+              download.run(reports =>
                 reports.downloadOwnSheet({ kind, format, range }),
               )
             }
           />
         )}
       </ScreenFooter>
+      <ProgressOverlay {...download.progressProps} />
     </Screen>
   );
 }

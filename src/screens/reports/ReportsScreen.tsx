@@ -5,6 +5,7 @@ import {
 } from '@wardtally/domain';
 import { useState, type ReactElement } from 'react';
 import ErrorNotice from '../../components/ErrorNotice';
+import ProgressOverlay from '../../components/ProgressOverlay';
 import PacketButton from '../../components/reports/PacketButton';
 import ReportKindField from '../../components/reports/ReportKindField';
 import ReportRangeFields from '../../components/reports/ReportRangeFields';
@@ -38,7 +39,7 @@ export default function ReportsScreen(): ReactElement {
 
   function downloadPacket(): void {
     if (trainee) {
-      download.run('pdf', reports => reports.downloadPacket(trainee, range));
+      download.run(reports => reports.downloadPacket(trainee, range));
     }
   }
 
@@ -62,16 +63,14 @@ export default function ReportsScreen(): ReactElement {
           <ErrorNotice error={download.error} />
           {isPacket ? (
             <PacketButton
-              pendingFormat={download.pendingFormat}
               isDisabled={!trainee || rangeError !== undefined}
               onPress={downloadPacket}
             />
           ) : (
             <SheetButtons
-              pendingFormat={download.pendingFormat}
               isDisabled={rangeError !== undefined}
               onPress={format =>
-                download.run(format, reports =>
+                download.run(reports =>
                   reports.downloadProgramSheet(
                     { kind, format, range },
                     trainee,
@@ -82,6 +81,7 @@ export default function ReportsScreen(): ReactElement {
           )}
         </ScreenFooter>
       )}
+      <ProgressOverlay {...download.progressProps} />
     </Screen>
   );
 }

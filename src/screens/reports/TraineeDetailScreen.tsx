@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import ChipGroup from '../../components/ChipGroup';
 import ErrorNotice from '../../components/ErrorNotice';
 import LoadFallback from '../../components/LoadFallback';
+import ProgressOverlay from '../../components/ProgressOverlay';
 import PacketButton from '../../components/reports/PacketButton';
 import ReviewHeading from '../../components/reports/ReviewHeading';
 import ReviewHoursSummary from '../../components/reports/ReviewHoursSummary';
@@ -58,9 +59,8 @@ export default function TraineeDetailScreen(): ReactElement {
           <ScreenFooter>
             <ErrorNotice error={download.error} />
             <PacketButton
-              pendingFormat={download.pendingFormat}
               onPress={() =>
-                download.run('pdf', reports =>
+                download.run(reports =>
                   reports.downloadPacket(review.trainee, review.range),
                 )
               }
@@ -70,6 +70,7 @@ export default function TraineeDetailScreen(): ReactElement {
       ) : (
         <LoadFallback loadState={loadState} />
       )}
+      <ProgressOverlay {...download.progressProps} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import ErrorNotice from '../../components/ErrorNotice';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import ProgressOverlay from '../../components/ProgressOverlay';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollBody from '../../components/ScrollBody';
@@ -47,7 +48,7 @@ export default function ScheduleImportScreen(): ReactElement {
               icon="download"
               variant="secondary"
               isCompact
-              isDisabled={downloadTemplate.isPending}
+              isDisabled={isUploading}
               onPress={() => downloadTemplate.run('xlsx')}
             />
             <Button
@@ -55,7 +56,7 @@ export default function ScheduleImportScreen(): ReactElement {
               icon="download"
               variant="secondary"
               isCompact
-              isDisabled={downloadTemplate.isPending}
+              isDisabled={isUploading}
               onPress={() => downloadTemplate.run('csv')}
             />
           </ButtonRow>
@@ -107,6 +108,7 @@ export default function ScheduleImportScreen(): ReactElement {
           onPress={chooseFile}
         />
       </ScreenFooter>
+      <ProgressOverlay {...downloadTemplate.progressProps} />
     </Screen>
   );
 }
