@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
 import {
   attendanceCorrectionSchema,
   type AttendanceCorrection,
@@ -8,6 +9,7 @@ import { useCallback, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { CONFERENCES_QUERY_KEY } from '../../services/conferences/conferenceQueries';
 import { showSuccessToast } from '../../services/toast';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOnlineWrite } from '../useOnlineWrite';
 
 export interface CorrectionForm {
@@ -17,6 +19,7 @@ export interface CorrectionForm {
   isPending: boolean;
   error: Error | null;
   control: Control<AttendanceCorrection>;
+  discardGuard: DiscardGuard;
   openForm(entry: ConferenceRosterEntry): void;
   closeForm(): void;
   submitForm(): void;
@@ -26,17 +29,22 @@ export interface CorrectionForm {
 export function useAttendanceCorrection(conferenceId: string): CorrectionForm {
   const [entry, setEntry] = useState<ConferenceRosterEntry>();
   const [isOpen, setIsOpen] = useState(false);
-  const { control, getValues, handleSubmit, reset } =
+  const { control, formState, getValues, handleSubmit, reset } =
     useForm<AttendanceCorrection>({
       defaultValues: { reason: '' },
       resolver: zodResolver(attendanceCorrectionSchema),
     });
 
+  // A screen lower in the stack cannot show the dialog.
+  const isFocused = useIsFocused();
+  const discardGuard = useDiscardGuard(formState.isDirty && isFocused);
+
   const write = useOnlineWrite({
     send: (api, correction: AttendanceCorrection, metadata) =>
       api.conferences.correctAttendance(conferenceId, correction, metadata),
     queryKeys: [CONFERENCES_QUERY_KEY],
-    onSuccess(_attendance, { action }) {
+    onSuccess(_attendance, { userId, action }) {
+      reset({ userId, action, reason: '' });
       setIsOpen(false);
       showSuccessToast(action === 'add' ? 'Marked present' : 'Record removed');
     },
@@ -64,6 +72,7 @@ export function useAttendanceCorrection(conferenceId: string): CorrectionForm {
     isPending: write.isPending,
     error: write.error,
     control,
+    discardGuard,
     openForm,
     closeForm() {
       setIsOpen(false);

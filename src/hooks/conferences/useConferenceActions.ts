@@ -20,10 +20,10 @@ export interface ConferenceActions {
   openEditor(): void;
 }
 
-export function useConferenceActions({
-  id,
-  title,
-}: Conference): ConferenceActions {
+export function useConferenceActions(
+  { id, title }: Conference,
+  onDeleted: () => void,
+): ConferenceActions {
   const navigation = useAppNavigation();
   const session = useSession();
   const { shareUrl } = useServices();
@@ -42,9 +42,7 @@ export function useConferenceActions({
     onSuccess() {
       deleteDialog.close();
       showSuccessToast('Conference deleted');
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      onDeleted();
     },
     // After a version conflict, the next attempt needs the latest version.
     onError: () =>

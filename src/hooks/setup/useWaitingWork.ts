@@ -15,6 +15,7 @@ import type { LoadState } from '../../types/loadState';
 import { combineLoadStates, useApiQuery } from '../useApiQuery';
 import type { AsyncAction } from '../useAsyncAction';
 import { useCatalog } from '../useCatalog';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOnlineWrite } from '../useOnlineWrite';
 import { useSession } from '../useSession';
 
@@ -28,6 +29,7 @@ export interface WaitingWork {
   facultyId: string | undefined;
   setFacultyId(id: string): void;
   redirection: AsyncAction<[WorkRedirection]>;
+  discardGuard: DiscardGuard;
 }
 
 function describeResult({
@@ -54,6 +56,8 @@ export function useWaitingWork(assigneeId: string): WaitingWork {
   // Items start selected, so the state holds the exceptions.
   const [deselectedIds, setDeselectedIds] = useState<string[]>([]);
   const [facultyId, setFacultyId] = useState<string>();
+  const hasInput = facultyId !== undefined || deselectedIds.length > 0;
+  const discardGuard = useDiscardGuard(hasInput && items.length > 0);
   const setItemSelected = useCallback(
     (id: string, isSelected: boolean) =>
       setDeselectedIds(ids =>
@@ -83,5 +87,6 @@ export function useWaitingWork(assigneeId: string): WaitingWork {
     facultyId,
     setFacultyId,
     redirection,
+    discardGuard,
   };
 }

@@ -13,6 +13,7 @@ import ConferenceSummary from '../../components/conferences/ConferenceSummary';
 import CorrectionSheet from '../../components/conferences/CorrectionSheet';
 import DeleteConferenceDialog from '../../components/conferences/DeleteConferenceDialog';
 import RosterRow from '../../components/conferences/RosterRow';
+import DiscardDialog from '../../components/DiscardDialog';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import ListBody from '../../components/ListBody';
 import ProgressOverlay from '../../components/ProgressOverlay';
@@ -60,7 +61,7 @@ export default function ConferenceDetail({
   const filter = useRosterFilter(entries);
   const correction = useAttendanceCorrection(conference.id);
   const { shareLink, deletion, deleteDialog, openCode, openEditor } =
-    useConferenceActions(conference);
+    useConferenceActions(conference, correction.discardGuard.leaveScreen);
 
   return (
     <>
@@ -133,6 +134,7 @@ export default function ConferenceDetail({
       )}
       <ProgressOverlay {...shareLink.progressProps} />
       <CorrectionSheet form={correction} />
+      <DiscardDialog {...correction.discardGuard.dialogProps} />
       <DeleteConferenceDialog
         isVisible={deleteDialog.isOpen}
         conference={conference}

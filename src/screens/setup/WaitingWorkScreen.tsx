@@ -2,6 +2,7 @@ import { formatCount, MAX_WAITING_ITEMS } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import ListBody from '../../components/ListBody';
 import Row from '../../components/Row';
@@ -79,6 +80,7 @@ export default function WaitingWorkScreen(): ReactElement {
           />
         </ScreenFooter>
       )}
+      <DiscardDialog {...work.discardGuard.dialogProps} />
     </Screen>
   );
 }
