@@ -17,6 +17,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { getLocationName, listLocationOptions } from '../../services/catalog';
 import { formatConferenceTime } from '../../services/conferences/conferenceFormat';
 import { getDeviceDate, toDeviceLocal } from '../../services/deviceTime';
+import MissingSetupNotice from '../setup/MissingSetupNotice';
 
 function describeConference(conference: Conference, catalog: Catalog): string {
   return [
@@ -38,9 +39,13 @@ export default function ConferenceForm({
     return <LoadFallback loadState={catalog} />;
   }
 
+  const locationOptions = listLocationOptions(catalog.data, values.locationId);
   return (
     <>
       <ScrollBody>
+        {locationOptions.length === 0 && (
+          <MissingSetupNotice step="locations" />
+        )}
         {editor.hasConflict && conference && (
           <Notice
             tone="planned"
@@ -56,7 +61,7 @@ export default function ConferenceForm({
         />
         <SelectField
           label="Location"
-          options={listLocationOptions(catalog.data, values.locationId)}
+          options={locationOptions}
           value={values.locationId}
           error={fieldErrors.locationId}
           onChange={editor.setLocationId}

@@ -3,10 +3,11 @@ import EmptyState from '../../components/EmptyState';
 import LoadFallback from '../../components/LoadFallback';
 import Screen from '../../components/Screen';
 import { useTraineeReview } from '../../hooks/reports/useTraineeReview';
-import { useRouteParams } from '../../hooks/useAppNavigation';
+import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import SupervisionForm from './SupervisionForm';
 
 export default function TraineeSupervisionScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const params = useRouteParams<'TraineeSupervision'>();
   const { data: review, ...loadState } = useTraineeReview(params);
   const privilege = review?.privileges.find(
@@ -22,7 +23,8 @@ export default function TraineeSupervisionScreen(): ReactElement {
         <EmptyState
           icon="shield-outline"
           title="This procedure was retired"
-          message="Go back and choose another."
+          message="Its supervision level can no longer be set."
+          action={{ label: 'Choose another', onPress: navigation.goBack }}
         />
       )}
     </Screen>

@@ -8,6 +8,7 @@ import SearchField from '../../components/SearchField';
 import SelectField from '../../components/SelectField';
 import { useTraineeOverview } from '../../hooks/reports/useTraineeOverview';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import { useSetupStepAction } from '../../hooks/useSetupStepAction';
 import { filterTrainees } from '../../services/reports/traineeFilters';
 import { TRAINEE_FILTER_OPTIONS } from '../../types/reports';
 import HourReminderFooter from './HourReminderFooter';
@@ -15,7 +16,7 @@ import HourReminderFooter from './HourReminderFooter';
 const NO_TRAINEES: EmptyStateProps = {
   icon: 'account-group-outline',
   title: 'No trainees yet',
-  message: 'Residents and students appear here once you enrol them.',
+  message: 'Residents and students appear here once you add them.',
 };
 const NO_MATCHES: EmptyStateProps = {
   icon: 'magnify',
@@ -27,6 +28,7 @@ export default function TraineesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const filter = useRouteParams<'Trainees'>()?.filter ?? 'all';
   const overview = useTraineeOverview();
+  const addTraineesAction = useSetupStepAction('trainees');
   const [query, setQuery] = useState('');
 
   const trainees = overview.data ?? [];
@@ -68,7 +70,11 @@ export default function TraineesScreen(): ReactElement {
         renderItem={trainee => (
           <TraineeOverviewCard trainee={trainee} onOpen={openTrainee} />
         )}
-        emptyState={trainees.length > 0 ? NO_MATCHES : NO_TRAINEES}
+        emptyState={
+          trainees.length > 0
+            ? NO_MATCHES
+            : { ...NO_TRAINEES, action: addTraineesAction }
+        }
       />
       {traineesBehind.length > 0 && (
         <HourReminderFooter recipients={traineesBehind} />

@@ -7,6 +7,7 @@ import RepeatFields from '../../components/schedules/RepeatFields';
 import Screen from '../../components/Screen';
 import { useAddShifts } from '../../hooks/schedules/useAddShifts';
 import { useRouteParams } from '../../hooks/useAppNavigation';
+import MissingSetupNotice from '../setup/MissingSetupNotice';
 import ShiftFormBody from './ShiftFormBody';
 
 export default function AddShiftsScreen(): ReactElement {
@@ -18,13 +19,18 @@ export default function AddShiftsScreen(): ReactElement {
         <ShiftFormBody
           form={form}
           header={
-            <MultiSelectField
-              label="Trainees"
-              options={traineeOptions}
-              values={form.values.userIds}
-              error={form.errors.trainees}
-              onChange={userIds => form.changeValues({ userIds })}
-            />
+            <>
+              {traineeOptions.length === 0 && (
+                <MissingSetupNotice step="trainees" />
+              )}
+              <MultiSelectField
+                label="Trainees"
+                options={traineeOptions}
+                values={form.values.userIds}
+                error={form.errors.trainees}
+                onChange={userIds => form.changeValues({ userIds })}
+              />
+            </>
           }
           footer={
             <>

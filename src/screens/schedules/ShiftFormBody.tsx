@@ -8,6 +8,8 @@ import ScrollBody from '../../components/ScrollBody';
 import type { ShiftForm } from '../../hooks/schedules/useShiftForm';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useSession } from '../../hooks/useSession';
+import { listLocationOptions } from '../../services/catalog';
+import MissingSetupNotice from '../setup/MissingSetupNotice';
 
 interface ShiftFormBodyProps extends PropsWithChildren {
   form: ShiftForm;
@@ -30,6 +32,9 @@ export default function ShiftFormBody({
   return (
     <>
       <ScrollBody>
+        {listLocationOptions(catalog.data).length === 0 && (
+          <MissingSetupNotice step="locations" />
+        )}
         {header}
         <ShiftFormFields
           form={form}

@@ -5,6 +5,7 @@ import TraineeWeekCard from '../../components/schedules/TraineeWeekCard';
 import SearchField from '../../components/SearchField';
 import type { ScheduleWeek } from '../../hooks/schedules/useScheduleWeek';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSetupStepAction } from '../../hooks/useSetupStepAction';
 
 export default function TraineeWeekList({
   week,
@@ -12,6 +13,7 @@ export default function TraineeWeekList({
   week: ScheduleWeek;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const addTraineesAction = useSetupStepAction('trainees');
   const date = week.selectedDate;
   const openTrainee = useCallback(
     (trainee: Person) =>
@@ -39,6 +41,7 @@ export default function TraineeWeekList({
         message: week.searchText
           ? 'Check the spelling, or clear the search.'
           : 'Residents and fellows appear here once they are in your program.',
+        action: week.searchText ? undefined : addTraineesAction,
       }}
     />
   );

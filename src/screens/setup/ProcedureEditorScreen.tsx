@@ -1,19 +1,17 @@
 import { procedureFieldsSchema } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import Button from '../../components/Button';
 import FormTextField from '../../components/FormTextField';
 import MultiSelectField from '../../components/MultiSelectField';
-import Notice from '../../components/Notice';
 import ScrollBody from '../../components/ScrollBody';
 import RetiredField from '../../components/setup/RetiredField';
 import { useCatalogEntryEditor } from '../../hooks/setup/useCatalogEntryEditor';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { listProcedureLocationOptions } from '../../services/setup/setupOptions';
 import CatalogEditorLayout, {
   type CatalogFormProps,
 } from './CatalogEditorLayout';
 import CatalogEntryFooter from './CatalogEntryFooter';
+import MissingSetupNotice from './MissingSetupNotice';
 
 function ProcedureForm({ catalog, entryId }: CatalogFormProps): ReactElement {
   const entry = catalog.procedures.find(({ id }) => id === entryId);
@@ -21,7 +19,6 @@ function ProcedureForm({ catalog, entryId }: CatalogFormProps): ReactElement {
     catalog,
     entry?.locationIds,
   );
-  const navigation = useAppNavigation();
   const editor = useCatalogEntryEditor({
     entry,
     fields: {
@@ -52,14 +49,7 @@ function ProcedureForm({ catalog, entryId }: CatalogFormProps): ReactElement {
           )}
         />
         {locationOptions.length === 0 && (
-          <Notice tone="pending" message="Your program has no locations yet.">
-            <Button
-              label="Add a location"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate('LocationEditor', {})}
-            />
-          </Notice>
+          <MissingSetupNotice step="locations" />
         )}
         {entry && <RetiredField control={control} name="retired" />}
       </ScrollBody>

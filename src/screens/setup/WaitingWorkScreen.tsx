@@ -12,6 +12,7 @@ import SelectField from '../../components/SelectField';
 import WaitingItemCard from '../../components/setup/WaitingItemCard';
 import { useWaitingWork } from '../../hooks/setup/useWaitingWork';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import MissingSetupNotice from './MissingSetupNotice';
 
 export default function WaitingWorkScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -35,6 +36,9 @@ export default function WaitingWorkScreen(): ReactElement {
         header={
           items.length > 0 && (
             <>
+              {work.facultyOptions.length === 0 && (
+                <MissingSetupNotice step="faculty" />
+              )}
               <Row isSpread>
                 <AppText
                   variant="label"
