@@ -31,6 +31,8 @@ export interface ConferenceEditor {
   fieldErrors: { end?: string; locationId?: string; repeatUntil?: string };
   /** True if the conference was changed elsewhere, so its latest version must be shown. */
   hasConflict: boolean;
+  /** True after a save attempt while a field has an error, which may be out of view. */
+  isSubmitBlocked: boolean;
   isSaving: boolean;
   saveError: Error | null;
   discardGuard: DiscardGuard;
@@ -89,9 +91,10 @@ export function useConferenceEditor(
     },
   });
 
+  const { errors, isSubmitted } = form.formState;
   const fieldErrors = {
     end: getConferenceEndError(values),
-    locationId: form.formState.errors.locationId && 'Choose a location.',
+    locationId: errors.locationId && 'Choose a location.',
     repeatUntil:
       values.repeatUntil &&
       getRepeatUntilError(toDeviceLocal(values.start).date, values.repeatUntil),
@@ -102,6 +105,9 @@ export function useConferenceEditor(
     values,
     fieldErrors,
     hasConflict,
+    isSubmitBlocked:
+      isSubmitted &&
+      [errors.title, ...Object.values(fieldErrors)].some(Boolean),
     isSaving: write.isPending,
     saveError: write.error,
     discardGuard,

@@ -7,6 +7,7 @@ import RepeatFields from '../../components/conferences/RepeatFields';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
+import InvalidFormNotice from '../../components/InvalidFormNotice';
 import LoadFallback from '../../components/LoadFallback';
 import Notice from '../../components/Notice';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -90,6 +91,7 @@ export default function ConferenceForm({
         )}
       </ScrollBody>
       <ScreenFooter>
+        {editor.isSubmitBlocked && <InvalidFormNotice />}
         <ErrorNotice error={editor.saveError} />
         <Button
           label="Save"

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import DiscardDialog from '../../components/DiscardDialog';
+import InvalidFormNotice from '../../components/InvalidFormNotice';
 import LoadFallback from '../../components/LoadFallback';
-import Notice from '../../components/Notice';
 import ShiftFormFields from '../../components/schedules/ShiftFormFields';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollBody from '../../components/ScrollBody';
@@ -44,12 +44,7 @@ export default function ShiftFormBody({
         {children}
       </ScrollBody>
       <ScreenFooter>
-        {form.isSubmitBlocked && (
-          <Notice
-            tone="problem"
-            message="A field above needs your attention."
-          />
-        )}
+        {form.isSubmitBlocked && <InvalidFormNotice />}
         {footer}
       </ScreenFooter>
       <DiscardDialog {...form.discardGuard.dialogProps} />
