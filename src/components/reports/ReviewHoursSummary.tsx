@@ -5,6 +5,7 @@ import HoursFigures from '../hours/HoursFigures';
 import WeeklyHoursChart from '../hours/WeeklyHoursChart';
 import ListRow from '../ListRow';
 import Notice from '../Notice';
+import Section from '../Section';
 
 export default function ReviewHoursSummary({
   hours: { meanWeeklyHours, daysOff, totalHours, weeks },
@@ -14,7 +15,9 @@ export default function ReviewHoursSummary({
   return (
     <>
       {meanWeeklyHours > 0 ? (
-        <HoursFigures meanWeeklyHours={meanWeeklyHours} daysOff={daysOff} />
+        <Section title={`Last ${WINDOW_DAYS} days, as logged`}>
+          <HoursFigures meanWeeklyHours={meanWeeklyHours} daysOff={daysOff} />
+        </Section>
       ) : (
         <Notice
           tone="problem"

@@ -25,8 +25,10 @@ export default function EnrolmentResults({
   onEdit,
   onDone,
 }: EnrolmentResultsProps): ReactElement {
-  const memberCount = results.filter(({ member }) => member).length;
-  const failedCount = results.length - memberCount;
+  const addedCount = results.filter(
+    ({ outcome }) => outcome === 'added' || outcome === 'reactivated',
+  ).length;
+  const failedCount = results.filter(({ member }) => !member).length;
   return (
     <>
       <ListBody
@@ -36,10 +38,10 @@ export default function EnrolmentResults({
         renderItem={result => <EnrolmentResultCard result={result} />}
         header={
           <>
-            {memberCount > 0 && (
+            {addedCount > 0 && (
               <Notice
                 tone="done"
-                message={`${formatCount(memberCount, 'person', 'people')} can now sign in with their email address. Wardtally sends no invitation, so let them know.`}
+                message={`${formatCount(addedCount, 'person', 'people')} can now sign in with their email address. Wardtally sends no invitation, so let them know.`}
               />
             )}
             {failedCount > 0 && (
