@@ -34,6 +34,12 @@ export default function ConferenceSummary({
         {windowStatus === 'open' && (
           <StatusPill tone="done" label="Scanning open" />
         )}
+        {windowStatus !== 'not_open' && (
+          <StatusPill
+            tone="brand"
+            label={`${conference.attendeeCount} present`}
+          />
+        )}
         <StatusPill
           tone="neutral"
           icon="map-marker-outline"
@@ -41,12 +47,6 @@ export default function ConferenceSummary({
         />
         {conference.seriesId !== null && (
           <StatusPill tone="neutral" icon="repeat" label="Weekly" />
-        )}
-        {windowStatus !== 'not_open' && (
-          <StatusPill
-            tone="brand"
-            label={`${conference.attendeeCount} present`}
-          />
         )}
       </Row>
     </>

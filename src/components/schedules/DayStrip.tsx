@@ -1,7 +1,7 @@
 import { formatCount } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../config/theme';
+import { colors, radii, shadows, sizes, spacing } from '../../config/theme';
 import { formatLongDate } from '../../services/format';
 import { WEEKDAY_LABELS, type ScheduleDay } from '../../types/schedules';
 import AppText from '../AppText';
@@ -63,14 +63,16 @@ export default function DayStrip({
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    // On the narrowest phones, seven targets extend into the page padding.
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAY_LABELS.length * sizes.touchTarget,
     borderRadius: radii.field,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
   day: {
     flex: 1,
-    // Seven targets of 44 pt do not fit the narrowest phones.
-    minWidth: 0,
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.field,

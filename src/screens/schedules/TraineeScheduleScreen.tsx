@@ -31,6 +31,7 @@ export default function TraineeScheduleScreen(): ReactElement {
       <ScreenFooter>
         <Button
           label="Add shifts"
+          icon="plus"
           onPress={() =>
             navigation.navigate('AddShifts', { date, userId: trainee.id })
           }
