@@ -6,7 +6,7 @@ import {
   type TraineeOverview,
 } from '@wardtally/domain';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../config/theme';
 import {
   formatLastLog,
@@ -20,6 +20,8 @@ import ListRow from '../ListRow';
 import Row from '../Row';
 import StatusPill from '../StatusPill';
 
+const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.15;
+
 interface TraineeOverviewCardProps {
   trainee: TraineeOverview;
   onOpen(traineeId: string): void;
@@ -32,8 +34,10 @@ function Metric({
   value: string | number;
   label: string;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isTextLarge = fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS;
   return (
-    <Column style={styles.metric}>
+    <Column style={isTextLarge ? styles.halfWidth : styles.thirdWidth}>
       <AppText variant="caption">{label}</AppText>
       <AppText variant="rowTitle">{value}</AppText>
     </Column>
@@ -100,5 +104,6 @@ function TraineeOverviewCard({
 export default memo(TraineeOverviewCard);
 
 const styles = StyleSheet.create({
-  metric: { minWidth: '31%' },
+  thirdWidth: { minWidth: '31%' },
+  halfWidth: { minWidth: '48%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import { WEEKDAY_LABELS } from '../../types/schedules';
 import AppText from '../AppText';
 import Row from '../Row';
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
   weekday: {
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.fieldBorder,

@@ -35,7 +35,28 @@ export default function ScheduleImportScreen(): ReactElement {
   } = useScheduleImport();
   return (
     <Screen title="Import a schedule">
-      <ScrollBody>
+      {/* The key scrolls to the top, where the question is. */}
+      <ScrollBody key={dateOrderQuestion}>
+        {dateOrderQuestion ? (
+          <Notice
+            tone="pending"
+            icon="calendar-question"
+            message={dateOrderQuestion}
+          >
+            <ButtonRow>
+              <Button
+                label="Month first"
+                isCompact
+                onPress={() => resendFile('month_first')}
+              />
+              <Button
+                label="Day first"
+                isCompact
+                onPress={() => resendFile('day_first')}
+              />
+            </ButtonRow>
+          </Notice>
+        ) : null}
         <Card>
           <ListRow
             icon="file-table-outline"
@@ -70,26 +91,6 @@ export default function ScheduleImportScreen(): ReactElement {
         </Section>
       </ScrollBody>
       <ScreenFooter>
-        {dateOrderQuestion ? (
-          <Notice
-            tone="pending"
-            icon="calendar-question"
-            message={dateOrderQuestion}
-          >
-            <ButtonRow>
-              <Button
-                label="Month first"
-                isCompact
-                onPress={() => resendFile('month_first')}
-              />
-              <Button
-                label="Day first"
-                isCompact
-                onPress={() => resendFile('day_first')}
-              />
-            </ButtonRow>
-          </Notice>
-        ) : null}
         <ErrorNotice error={error}>
           {error instanceof NetworkError && (
             <Button
