@@ -152,6 +152,22 @@ test('the coordinator marks a trainee present and removes the record', async ({
   ).toBeVisible();
 });
 
+test('leaving the roster with an unsaved reason asks first', async ({
+  createUser,
+  openRoster,
+}) => {
+  await createUser('gme', 'ada.moss');
+  const page = await openRoster();
+  await tapControl(page, 'Absent (1)', 'tab');
+  await tapControl(page, 'Mark present: Ada Moss');
+  await getControl(page, 'Reason', 'textbox').fill('Phone was flat');
+  await tapInDialog(page, 'Close');
+
+  await tapControl(page, 'Back');
+
+  await expect(getVisibleText(page, 'Leave without saving?')).toBeVisible();
+});
+
 test('the coordinator creates, edits and deletes a weekly series', async ({
   createUser,
   openApp,

@@ -102,6 +102,24 @@ test('a coordinator takes a new program to a logged shift and procedure', async 
   ).toBeVisible();
 });
 
+test('a shift form without trainees leads to adding one', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser('coordinator'));
+  await openTile(page, 'Schedules');
+  await tapControl(page, 'Add shifts');
+
+  await tapControl(page, 'Add trainees');
+  await selectOption(page, 'Home department', 'Critical Care');
+  await page.getByLabel('Email addresses').fill(createEmail('bo.li'));
+  await tapControl(page, 'Add 1 person');
+  await tapControl(page, 'Done');
+
+  await tapControl(page, /^Trainees:/);
+  await expect(getControl(page, /^Bo Li/, 'checkbox')).toBeVisible();
+});
+
 test.describe('in a running program', () => {
   let procedures;
   let page;
@@ -162,6 +180,21 @@ test.describe('in a running program', () => {
     await tapControl(successorPage, 'Confirm Chest tube by Alex Morgan');
     await expect(
       getVisibleText(successorPage, 'Nothing to confirm'),
+    ).toBeVisible();
+  });
+
+  test('an existing member is not counted as added', async () => {
+    await openFromMenu(page, 'People');
+    await tapControl(page, 'Add people');
+    await selectOption(page, 'Home department', 'Critical Care');
+    await page
+      .getByLabel('Email addresses')
+      .fill(`${procedures.resident.email}, ${createEmail('bo.li')}`);
+
+    await tapControl(page, 'Add 2 people');
+
+    await expect(
+      getVisibleText(page, /^1 person can now sign in/),
     ).toBeVisible();
   });
 

@@ -33,6 +33,14 @@ describe('a new conference', () => {
     await selectOption('Location', 'Main OR');
   }
 
+  it('says beside Save that a field has an error', async () => {
+    await pressControl('Save');
+
+    expect(
+      screen.getByText('A field above needs your attention.'),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps its duration when the start is moved', async () => {
     await fillRequiredFields();
     await pickDateTime('Date', '2027-01-12');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { NetworkError } from '../../src/services/errors';
 import {
+  advanceTime,
   launchApp,
   openFromMenu,
   pickDateTime,
@@ -147,5 +148,43 @@ describe('Reports', () => {
     await pressControl('Export CSV');
 
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+describe('a slow download', () => {
+  const file = { baseName: 'hours', format: 'csv' };
+  let resolveDownload;
+
+  async function finishDownload() {
+    resolveDownload(file);
+    await advanceTime();
+  }
+
+  beforeEach(async () => {
+    reports.downloadProgramSheet.mockReturnValue(
+      new Promise(resolve => {
+        resolveDownload = resolve;
+      }),
+    );
+    await openScreen('Reports');
+    await pressControl('Export CSV');
+  });
+
+  it('opens when it finishes', async () => {
+    await finishDownload();
+
+    expect(device.services.saveAndOpenFile).toHaveBeenCalledWith(file);
+  });
+
+  it('makes the menu unavailable', () => {
+    expect(screen.queryByRole('button', { name: 'Menu' })).toBeNull();
+  });
+
+  it('does not open after it was cancelled', async () => {
+    await pressControl('Cancel');
+
+    await finishDownload();
+
+    expect(device.services.saveAndOpenFile).not.toHaveBeenCalled();
   });
 });
