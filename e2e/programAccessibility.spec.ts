@@ -151,7 +151,12 @@ test.describe('for the coordinator of a running program', () => {
     await insertHourEntries(database, procedures.resident, [
       // The rest between the first two shifts is a violation.
       { date: getDate(-1), startTime: '11:00', endTime: '23:00' },
-      { date: getDate(0), startTime: '05:00', endTime: '09:00' },
+      {
+        date: getDate(0),
+        startTime: '05:00',
+        endTime: '09:00',
+        source: 'scheduled',
+      },
       {
         date: getDate(1),
         startTime: '01:00',

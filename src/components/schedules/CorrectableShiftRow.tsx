@@ -26,16 +26,14 @@ export default function CorrectableShiftRow({
 }: CorrectableShiftRowProps): ReactElement {
   const times = formatShiftTimes(shift);
   const details = formatShiftDetails(shift, catalog);
+  const subtitle = fileRow ? `Row ${fileRow} · ${details}` : details;
   return (
     <Touchable
-      aria-label={`Correct ${times}`}
+      aria-label={`Correct ${times} ${subtitle}`}
       onPress={onPress}
       style={styles.row}
     >
-      <ListRow
-        title={times}
-        subtitle={fileRow ? `Row ${fileRow} · ${details}` : details}
-      >
+      <ListRow title={times} subtitle={subtitle}>
         <Icon name="pencil-outline" size={20} />
       </ListRow>
     </Touchable>
