@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, type TextVariant } from '../config/theme';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../config/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,7 +17,7 @@ export default function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

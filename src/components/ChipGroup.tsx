@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.card,
+    paddingVertical: spacing.xs,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.fieldBorder,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Row from './Row';
 
@@ -12,9 +13,14 @@ export default function DetailRow({
   value,
 }: DetailRowProps): ReactElement {
   return (
-    <Row isSpread isWrapping>
+    <Row isSpread isWrapping style={styles.row}>
       <AppText>{label}</AppText>
       <AppText variant="rowTitle">{value}</AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // A wrapped value stays closer to its own label than to the next one.
+  row: { rowGap: 0 },
+});

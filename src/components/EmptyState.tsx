@@ -30,7 +30,11 @@ export default function EmptyState({
         {title}
       </AppText>
       <AppText isCentered>{message}</AppText>
-      {action && <Button {...action} variant="secondary" />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} variant="secondary" />
+        </View>
+      )}
     </Column>
   );
 }
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: 2 * spacing.xl,
   },
+  action: { minWidth: 160, maxWidth: '100%' },
   iconCircle: {
     padding: spacing.lg,
     borderRadius: radii.round,

@@ -69,6 +69,8 @@ export default function ListBody<Item>({
       onEndReached={loadState.loadMore}
       onRefresh={refresh.run}
       refreshing={refresh.isPending}
+      // Lets a hardware keyboard scroll rows that have no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={padding}
     />

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import { spacing, type Tone } from '../config/theme';
+import { MAX_FONT_SCALE, spacing, type Tone } from '../config/theme';
 import type { IconName } from '../types/display';
 import AppText from './AppText';
 import Column from './Column';
@@ -25,13 +25,11 @@ export default function ListRow({
   tone,
   children,
 }: ListRowProps): ReactElement {
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   return (
     <Row gap="md" isWrapping style={styles.row}>
       {icon && <IconBox icon={icon} tone={tone} />}
-      <Column
-        isFlexible
-        style={{ minWidth: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }}
-      >
+      <Column isFlexible style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </Column>

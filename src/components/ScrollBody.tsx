@@ -24,6 +24,8 @@ export default function ScrollBody({
   }
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll a body that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, padding]}
       refreshControl={

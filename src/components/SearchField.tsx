@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, sizes, spacing, typography } from '../config/theme';
+import {
+  MAX_FONT_SCALE,
+  colors,
+  sizes,
+  spacing,
+  typography,
+} from '../config/theme';
 import { fieldStyles } from './Field.styles';
 import Icon from './Icon';
 
@@ -27,7 +33,7 @@ export default function SearchField({
         autoCorrect={false}
         clearButtonMode="while-editing"
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[typography.input, fieldStyles.box, styles.input]}
       />
       <View style={styles.icon}>

@@ -59,7 +59,15 @@ export default function SelectSheet<Value extends string>({
               style={[styles.option, isSelected && styles.selectedOption]}
             >
               <ListRow title={label} subtitle={description}>
-                {isSelected && <Icon name="check" size={18} />}
+                {optionRole === 'checkbox' ? (
+                  <Icon
+                    name={
+                      isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'
+                    }
+                  />
+                ) : (
+                  isSelected && <Icon name="check" size={18} />
+                )}
               </ListRow>
             </Touchable>
           );

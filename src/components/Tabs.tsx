@@ -51,7 +51,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tab: {
-    flex: 1,
+    // Sized by its label, so that large text does not break inside a word.
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     padding: spacing.xs,
     borderBottomWidth: 3,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, typography } from '../config/theme';
+import { MAX_FONT_SCALE, colors, typography } from '../config/theme';
 import Field, { type FieldProps } from './Field';
 import { fieldStyles } from './Field.styles';
 
@@ -18,7 +18,7 @@ export default function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         style={[
           typography.input,

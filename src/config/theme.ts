@@ -103,3 +103,6 @@ export const typography = {
   badge: { fontFamily: fonts.bold, fontSize: 12, color: colors.text },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
+
+/** The upper limit of the system's text scale. */
+export const MAX_FONT_SCALE = 2;

@@ -15,6 +15,7 @@ import Card from '../Card';
 import Column from '../Column';
 import Icon from '../Icon';
 import Notice from '../Notice';
+import Row from '../Row';
 import StatusPill from '../StatusPill';
 import Touchable from '../Touchable';
 import HourEntryRow from './HourEntryRow';
@@ -29,6 +30,16 @@ interface HourDayCardProps {
   onOpenViolations(): void;
 }
 
+function getDayNote(day: HourDay, isEditable: boolean): string | undefined {
+  if (day.isLeave) {
+    return 'Leave';
+  }
+  if (day.rows.length > 0) {
+    return undefined;
+  }
+  return isEditable ? 'No hours' : 'Not scheduled';
+}
+
 export default function HourDayCard({
   day,
   today,
@@ -41,18 +52,19 @@ export default function HourDayCard({
   const { date, rows, hasViolation } = day;
   const isEditable = isDateEditable(date, today);
   const title = formatRelativeDate(date, today);
+  const note = getDayNote(day, isEditable);
 
   const heading = (
     <>
-      <AppText variant="rowTitle" style={styles.title}>
-        {title}
-      </AppText>
-      {day.isLeave && <StatusPill tone="planned" label="Leave" />}
-      {rows.length === 0 && !day.isLeave && (
-        <AppText variant="caption">
-          {isEditable ? 'No hours' : 'Not scheduled'}
-        </AppText>
-      )}
+      <Row isSpread isWrapping style={styles.title}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {note &&
+          (day.isLeave ? (
+            <StatusPill tone="planned" label={note} />
+          ) : (
+            <AppText variant="caption">{note}</AppText>
+          ))}
+      </Row>
       <Icon
         name={isEditable ? 'plus-circle' : 'lock-outline'}
         size={24}
@@ -75,7 +87,7 @@ export default function HourDayCard({
         )}
         {isEditable ? (
           <Touchable
-            aria-label={`Add hours: ${title}`}
+            aria-label={`Add hours: ${note ? `${title}, ${note}` : title}`}
             onPress={() => onAddEntry(date)}
             style={styles.heading}
           >
@@ -126,7 +138,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, rowGap: 0, paddingVertical: spacing.xs },
   violationButton: {
     marginLeft: -spacing.md,
     alignItems: 'center',

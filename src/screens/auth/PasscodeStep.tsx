@@ -26,7 +26,7 @@ export default function PasscodeStep({
   const confirmation =
     channel === 'sms'
       ? 'We texted a passcode to the mobile number that your institution has for you.'
-      : `We sent a passcode to ${form.getValues('email').trim()}.`;
+      : `We sent a passcode to ${form.getValues('email').trim()}`;
 
   return (
     <>

@@ -37,7 +37,7 @@ export default function OutlookScreen(): ReactElement {
           icon="timer-sand"
           tone={hoursLeft > 0 ? 'brand' : 'problem'}
           figure={`${formatHours(hoursLeft)} left`}
-          caption={`before the last four weeks average over ${DUTY_LIMITS.weekly_80} h`}
+          caption={`until your four-week average passes ${DUTY_LIMITS.weekly_80} h a week`}
         />
         <Section title="Coming shifts">
           {upcomingViolations.map(violation => (
@@ -60,8 +60,8 @@ export default function OutlookScreen(): ReactElement {
               weeks={listWeeklyHours(entries, today, CACHED_WEEK_COUNT)}
             />
             <AppText variant="caption">
-              The limit applies to the mean of four weeks, so a single week may
-              be above it.
+              The limit applies to the average of four weeks, so a single week
+              may be above it.
             </AppText>
           </Card>
         </Section>

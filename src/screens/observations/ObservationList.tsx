@@ -1,5 +1,5 @@
 import { getObservationState } from '@wardtally/domain';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import ListBody from '../../components/ListBody';
 import ObservationCard from '../../components/observations/ObservationCard';
@@ -10,7 +10,6 @@ import { useSession } from '../../hooks/useSession';
 interface ObservationListProps extends ObservationsData {
   /** The screen that a row opens. */
   rowScreen: 'ObservationDetail' | 'RateObservation';
-  header: ReactNode;
   emptyState: EmptyStateProps;
 }
 

@@ -43,7 +43,7 @@ export default function ObservationSetupForm(
             <ListRow
               icon="email-outline"
               title="Later, by request"
-              subtitle={`They get a link by mail that needs no sign-in and lasts ${OBSERVATION_EXPIRY_DAYS} days.`}
+              subtitle={`They get a link by email that needs no sign-in and lasts ${OBSERVATION_EXPIRY_DAYS} days.`}
             />
           </Card>
         </Section>

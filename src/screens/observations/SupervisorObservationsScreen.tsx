@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import Screen from '../../components/Screen';
+import ScreenToolbar from '../../components/ScreenToolbar';
 import Tabs from '../../components/Tabs';
 import { useObservations } from '../../hooks/observations/useObservations';
 import { isOpenRequest } from '../../services/observations/overlayObservations';
@@ -14,21 +15,22 @@ type Tab = (typeof TABS)[number]['value'];
 export default function SupervisorObservationsScreen(): ReactElement {
   const { rows, loadState } = useObservations();
   const [tab, setTab] = useState<Tab>('open');
-  const tabs = <Tabs options={TABS} value={tab} onChange={setTab} />;
   return (
     <Screen title="Observations">
+      <ScreenToolbar>
+        <Tabs options={TABS} value={tab} onChange={setTab} />
+      </ScreenToolbar>
       {tab === 'open' ? (
         <ObservationList
           loadState={{ ...loadState, loadMore: undefined }}
           // Oldest first, because those expire first.
           rows={rows.filter(isOpenRequest).reverse()}
           rowScreen="RateObservation"
-          header={tabs}
           emptyState={{
             icon: 'eye-check-outline',
             title: 'No requests to complete',
             message:
-              'When a trainee asks you for a rating, it appears here and in your mail.',
+              'When a trainee asks you for a rating, it appears here and in your email.',
           }}
         />
       ) : (
@@ -36,12 +38,11 @@ export default function SupervisorObservationsScreen(): ReactElement {
           loadState={loadState}
           rows={rows.filter(row => !isOpenRequest(row))}
           rowScreen="ObservationDetail"
-          header={tabs}
           emptyState={{
             icon: 'eye-outline',
             title: 'No observations yet',
             message:
-              'Ratings that you give here, from your mail or on a trainee’s phone are listed here.',
+              'Ratings that you give here, from your email or on a trainee’s phone are listed here.',
           }}
         />
       )}

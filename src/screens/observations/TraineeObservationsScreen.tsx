@@ -4,6 +4,7 @@ import ListBody from '../../components/ListBody';
 import EpaProgressCard from '../../components/observations/EpaProgressCard';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
+import ScreenToolbar from '../../components/ScreenToolbar';
 import Tabs from '../../components/Tabs';
 import { useEpaProgress } from '../../hooks/observations/useEpaProgress';
 import { useObservations } from '../../hooks/observations/useObservations';
@@ -29,15 +30,16 @@ export default function TraineeObservationsScreen(): ReactElement {
   );
 
   const loadState = combineLoadStates(history.loadState, progress.loadState);
-  const tabs = <Tabs options={TABS} value={tab} onChange={setTab} />;
   return (
     <Screen title="Observations">
+      <ScreenToolbar>
+        <Tabs options={TABS} value={tab} onChange={setTab} />
+      </ScreenToolbar>
       {tab === 'history' ? (
         <ObservationList
           loadState={loadState}
           rows={history.rows}
           rowScreen="ObservationDetail"
-          header={tabs}
           emptyState={{
             icon: 'eye-outline',
             title: 'No observations yet',
@@ -53,7 +55,6 @@ export default function TraineeObservationsScreen(): ReactElement {
           renderItem={row => (
             <EpaProgressCard {...row} onObserve={startObservation} />
           )}
-          header={tabs}
           emptyState={NO_EPAS_STATE}
         />
       )}

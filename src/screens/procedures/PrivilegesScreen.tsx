@@ -4,6 +4,7 @@ import type { EmptyStateProps } from '../../components/EmptyState';
 import ListBody from '../../components/ListBody';
 import PrivilegeCard from '../../components/procedures/PrivilegeCard';
 import Screen from '../../components/Screen';
+import ScreenToolbar from '../../components/ScreenToolbar';
 import SearchField from '../../components/SearchField';
 import Tabs from '../../components/Tabs';
 import { usePrivileges } from '../../hooks/procedures/usePrivileges';
@@ -56,6 +57,9 @@ export default function PrivilegesScreen(): ReactElement {
 
   return (
     <Screen title="Privileges">
+      <ScreenToolbar>
+        <Tabs options={TABS} value={tab} onChange={setTab} />
+      </ScreenToolbar>
       <ListBody
         loadState={privileges}
         items={matches}
@@ -63,14 +67,11 @@ export default function PrivilegesScreen(): ReactElement {
           `${procedureId}:${departmentId}`
         }
         header={
-          <>
-            <Tabs options={TABS} value={tab} onChange={setTab} />
-            <SearchField
-              label="Search procedures"
-              value={query}
-              onChange={setQuery}
-            />
-          </>
+          <SearchField
+            label="Search procedures"
+            value={query}
+            onChange={setQuery}
+          />
         }
         emptyState={EMPTY_STATES[query.trim() ? 'search' : tab]}
         renderItem={privilege => (

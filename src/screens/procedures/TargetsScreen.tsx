@@ -8,6 +8,7 @@ import ListRow from '../../components/ListRow';
 import TargetCard from '../../components/procedures/TargetCard';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
+import { colors } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalog } from '../../hooks/useCatalog';
 
@@ -49,7 +50,7 @@ export default function TargetsScreen(): ReactElement {
                 title="Log fields"
                 subtitle={`${formatCount(requiredLogFields.length, 'field')} on each procedure log`}
               >
-                <Icon name="chevron-right" />
+                <Icon name="chevron-right" color={colors.muted} />
               </ListRow>
             </Card>
             <SearchField
