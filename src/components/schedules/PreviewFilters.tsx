@@ -1,7 +1,6 @@
 import { SHIFT_CHANGES, type SchedulePreview } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import type { PreviewList } from '../../hooks/schedules/usePreviewList';
-import type { ChangeFilter } from '../../services/schedules/previewItems';
 import { SHIFT_CHANGE_DISPLAY } from '../../types/schedules';
 import ChipGroup from '../ChipGroup';
 import SearchField from '../SearchField';
