@@ -48,7 +48,7 @@ test('The packet of the trainee over 80 hours is three taps from Home', async ()
   await tapControl(page, /Cleo Park.*84 h/);
   const content = await downloadFile(page, 'Review packet (PDF)');
 
-  const text = extractPdfText(content);
+  const text = await extractPdfText(content);
   expect(text).toContain('Cleo Park');
   expect(text).toContain('work averaged 84 h a week');
 });

@@ -92,6 +92,8 @@ export async function insertUser(
       fullName,
       role,
       programId: program.id,
+      // Earlier than any sample or test record.
+      joinedAt: '2020-07-01T00:00:00Z',
       homeDepartmentId: Object.values(program.departmentIds)[0],
     })
     .returningAll()

@@ -62,10 +62,11 @@ export function listProgramFigures(
     },
     {
       filter: 'overdue_evaluations',
-      caption: 'Overdue evaluations',
+      caption: 'With overdue evaluations',
       icon: 'clipboard-alert-outline',
       tone: 'pending',
-      count: sumCounts(trainee => trainee.overdueEvaluationCount),
+      // Counts people, because an evaluation between two trainees is listed for both.
+      count: filterTrainees(trainees, 'overdue_evaluations').length,
     },
   ];
 }

@@ -9,6 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- A person has one row per program, and at most one of them is active.
     alter table users
       add version integer not null default 1,
+      add "joinedAt" timestamptz(3) not null default now(),
       drop constraint "users_directoryId_key",
       add unique ("directoryId", "programId");
     create unique index on users ("directoryId") where "deactivatedAt" is null;

@@ -12,6 +12,7 @@ export interface AuthTables extends PasskeysTables {
     role: Role;
     programId: string;
     homeDepartmentId: string;
+    joinedAt: Generated<string>;
     lastActiveAt: string | null;
     deactivatedAt: string | null;
     version: Generated<number>;

@@ -46,7 +46,9 @@ it('agrees on the hours of each week', () => {
 it('agrees on the 28-day mean', () => {
   expect(overview.hours.meanWeeklyHours).toBe(86);
   expect(review.hours.meanWeeklyHours).toBe(86);
-  expect(packetText).toContain('work averaged 86 h a week, with 4 days off');
+  expect(packetText).toContain(
+    'work averaged 86 h a week, with no hours logged on 4 days',
+  );
 });
 
 it('agrees on the violations', async () => {

@@ -86,6 +86,20 @@ describe('the overview', () => {
     expect((await getHours()).cautionCount).toBe(1);
   });
 
+  it('does not count a conference from before the trainee joined', async () => {
+    await insertPastConference(server, -5);
+    await insertPastConference(server, -1);
+    await server.database
+      .updateTable('users')
+      .set({ joinedAt: `${addDays(TODAY, -3)}T00:00:00Z` })
+      .where('id', '=', resident.id)
+      .execute();
+
+    expect(
+      (await getOverviewRow(coordinator, resident)).attendance,
+    ).toMatchObject({ conferenceCount: 1 });
+  });
+
   it('counts a deleted conference only for those who attended it', async () => {
     await insertPastConference(server, -2, {
       isDeleted: true,

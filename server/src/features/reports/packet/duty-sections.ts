@@ -32,7 +32,7 @@ export function drawHours(pdf: Pdf, { hours, range }: Packet): void {
   }
   const windowSummary =
     hours.meanWeeklyHours > 0
-      ? `work averaged ${formatHours(hours.meanWeeklyHours)} a week, with ${formatCount(hours.daysOff, 'day')} off`
+      ? `logged work averaged ${formatHours(hours.meanWeeklyHours)} a week, with no hours logged on ${formatCount(hours.daysOff, 'day')}`
       : 'no hours were logged';
   drawHeading(
     pdf,

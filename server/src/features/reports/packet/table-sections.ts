@@ -17,7 +17,7 @@ import { drawTable, type TableColumn } from './table';
 const PRIVILEGE_COLUMNS: TableColumn[] = [
   { header: 'Procedure', width: 104 },
   { header: 'Department', width: 82 },
-  { header: 'Period', width: 40, align: 'center' },
+  { header: 'In period', width: 50, align: 'center' },
   { header: 'Total', width: 34, align: 'center' },
   { header: 'Target', width: 42, align: 'center' },
   { header: 'Status', width: 64 },

@@ -6,8 +6,8 @@ import { groupRowsByUser, type UserLookup } from '../../../db/user-lookup';
 
 /**
  * Loads the conferences that each trainee attended or missed, oldest first.
- * One that was deleted, has not ended, or ended after the trainee was
- * deactivated can be attended but not missed.
+ * One that was deleted, has not ended, or ended while the trainee was not in
+ * the program can be attended but not missed.
  */
 export async function loadTraineeConferences(
   database: Queryable,
@@ -18,7 +18,7 @@ export async function loadTraineeConferences(
     .selectFrom('conferences')
     .where('programId', '=', scope.programId)
     .where(matchInstantInRange('start', scope));
-  const [conferences, getAttendance, deactivatedUsers] = await Promise.all([
+  const [conferences, getAttendance, getMemberships] = await Promise.all([
     conferencesInRange
       .select(['id', 'title', 'start', 'end', 'locationId', 'deletedAt'])
       .orderBy('start')
@@ -32,22 +32,24 @@ export async function loadTraineeConferences(
       .then(groupRowsByUser),
     database
       .selectFrom('users')
-      .select(['id', 'deactivatedAt'])
+      .select(['id as userId', 'joinedAt', 'deactivatedAt'])
       .where(matchAnyId('id', userIds))
-      .where('deactivatedAt', 'is not', null)
-      .execute(),
+      .execute()
+      .then(groupRowsByUser),
   ]);
 
   return userId => {
-    const cutoff =
-      deactivatedUsers.find(user => user.id === userId)?.deactivatedAt ??
-      scope.now.toISOString();
+    const [{ joinedAt, deactivatedAt }] = getMemberships(userId);
+    const cutoff = deactivatedAt ?? scope.now.toISOString();
     const attendanceByConference = new Map(
       getAttendance(userId).map(row => [row.conferenceId, row]),
     );
     return conferences.flatMap(({ deletedAt, ...conference }) => {
       const attendance = attendanceByConference.get(conference.id) ?? null;
-      const isExpected = deletedAt === null && conference.end <= cutoff;
+      const isExpected =
+        deletedAt === null &&
+        conference.end >= joinedAt &&
+        conference.end <= cutoff;
       return attendance || isExpected ? { ...conference, attendance } : [];
     });
   };
