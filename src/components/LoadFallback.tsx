@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '../config/theme';
 import { getErrorMessage, NetworkError } from '../services/errors';
 import type { LoadState } from '../types/loadState';
-import EmptyState from './EmptyState';
+import MessageBody from './MessageBody';
 
 /** Fills a screen that has no data yet: loading, offline or failed. */
 export default function LoadFallback({
@@ -23,7 +23,7 @@ export default function LoadFallback({
   }
   const isOffline = error instanceof NetworkError;
   return (
-    <EmptyState
+    <MessageBody
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={isOffline ? 'No connection' : 'This could not be loaded'}
       message={getErrorMessage(error)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import EmptyState from '../../components/EmptyState';
+import MessageBody from '../../components/MessageBody';
 import Screen from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSession } from '../../hooks/useSession';
@@ -14,7 +14,7 @@ export default function HandBackStep({
   const { user } = useSession();
   return (
     <Screen title="Rating saved" hasMenu={false} leftButton={false}>
-      <EmptyState
+      <MessageBody
         icon="check-circle-outline"
         title="Thank you"
         message={`Please hand the phone back to ${user.fullName}.`}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import EmptyState from '../../components/EmptyState';
+import MessageBody from '../../components/MessageBody';
 import LoadFallback from '../../components/LoadFallback';
 import Screen from '../../components/Screen';
 import { useRouteParams } from '../../hooks/useAppNavigation';
@@ -53,7 +53,7 @@ export default function NewObservationScreen(): ReactElement {
   return (
     <Screen title="New observation">
       {!catalog.data && <LoadFallback loadState={catalog} />}
-      {catalog.data && !hasEpas && <EmptyState {...NO_EPAS_STATE} />}
+      {catalog.data && !hasEpas && <MessageBody {...NO_EPAS_STATE} />}
       {catalog.data && hasEpas && (
         <ObservationSetupForm
           catalog={catalog.data}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import EmptyState from '../../components/EmptyState';
+import MessageBody from '../../components/MessageBody';
 
 export default function AppErrorScreen({
   resetErrorBoundary,
 }: FallbackProps): ReactElement {
   return (
-    <EmptyState
+    <MessageBody
       icon="alert-circle-outline"
       title="Something went wrong"
       message="What you saved is still on this phone."
