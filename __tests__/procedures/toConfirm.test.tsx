@@ -95,3 +95,25 @@ it('says that rejecting needs a connection, and keeps the reason', async () => {
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong side');
 });
+
+describe('with an unsent reason', () => {
+  beforeEach(async () => {
+    await pressControl(/^Reject Chest tube/);
+    await typeText('Reason', 'Wrong side');
+    await pressControl('Close');
+  });
+
+  it('asks before leaving', async () => {
+    await pressControl('Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  it('leaves without asking once that log is confirmed', async () => {
+    await pressControl(/^Confirm Chest tube/);
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+  });
+});

@@ -5,12 +5,13 @@ import {
   type ProcedureLog,
 } from '@wardtally/domain';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import {
   LOGS_QUERY_KEY,
   upsertCachedLogs,
 } from '../../services/procedures/logQueries';
 import { showSuccessToast } from '../../services/toast';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useDisclosure } from '../useDisclosure';
 import { useOnlineWrite } from '../useOnlineWrite';
 import { useSession } from '../useSession';
@@ -25,9 +26,12 @@ export interface LogRejectionForm {
   submit(): void;
   isPending: boolean;
   error: Error | null;
+  discardGuard: DiscardGuard;
 }
 
-export function useLogRejection(): LogRejectionForm {
+export function useLogRejection(
+  pendingLogs: readonly ProcedureLog[],
+): LogRejectionForm {
   const { queryClient } = useSession();
   const sheet = useDisclosure();
   const [log, setLog] = useState<ProcedureLog>();
@@ -35,6 +39,13 @@ export function useLogRejection(): LogRejectionForm {
     defaultValues: { reason: '' },
     resolver: zodResolver(logRejectionSchema),
   });
+  const hasReason = useWatch({
+    control: form.control,
+    compute: ({ reason }) => reason.trim() !== '',
+  });
+  const discardGuard = useDiscardGuard(
+    hasReason && pendingLogs.some(({ id }) => id === log?.id),
+  );
 
   const write = useOnlineWrite({
     send: (
@@ -69,5 +80,6 @@ export function useLogRejection(): LogRejectionForm {
     ),
     isPending: write.isPending,
     error: write.error,
+    discardGuard,
   };
 }

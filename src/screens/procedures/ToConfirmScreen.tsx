@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import ListBody from '../../components/ListBody';
 import ConfirmationCard from '../../components/procedures/ConfirmationCard';
@@ -15,7 +16,7 @@ export default function ToConfirmScreen(): ReactElement {
   const { loadState, logs, catalog } = useLogList({ status: 'pending' });
   const { selectedLogs, setSelected, confirmLogs, pendingIds, error } =
     useLogConfirmation(logs);
-  const rejection = useLogRejection();
+  const rejection = useLogRejection(logs);
   const hasSelection = selectedLogs.length > 0;
   const isConfirming = pendingIds.length > 0;
 
@@ -64,6 +65,7 @@ export default function ToConfirmScreen(): ReactElement {
         </ScreenFooter>
       )}
       <RejectLogSheet rejection={rejection} catalog={catalog} />
+      <DiscardDialog {...rejection.discardGuard.dialogProps} />
     </Screen>
   );
 }
