@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import RadioGroup from 'react-native-radio-buttons-group';
-import { colors, radii, sizes, spacing, typography } from '../../config/theme';
 import Button from '../Button';
+import RadioOptions from '../RadioOptions';
 import Row from '../Row';
 
 const OPTIONS = [
-  { id: 'true', label: 'Yes' },
-  { id: 'false', label: 'No' },
+  { value: 'true', label: 'Yes' },
+  { value: 'false', label: 'No' },
 ];
 
 interface YesNoInputProps {
@@ -21,25 +19,13 @@ export default function YesNoInput({
   value,
   onChange,
 }: YesNoInputProps): ReactElement {
-  const selectedId = value?.toString();
   return (
     <Row isWrapping>
-      <RadioGroup
-        accessibilityLabel={label}
-        layout="row"
-        radioButtons={OPTIONS.map(option => ({
-          ...option,
-          color: colors.brand,
-          size: 20,
-          containerStyle: [
-            styles.option,
-            option.id === selectedId && styles.selectedOption,
-          ],
-        }))}
-        selectedId={selectedId}
-        onPress={id => onChange(id === 'true')}
-        containerStyle={styles.group}
-        labelStyle={typography.input}
+      <RadioOptions
+        label={label}
+        options={OPTIONS}
+        value={value?.toString()}
+        onChange={option => onChange(option === 'true')}
       />
       {value !== undefined && (
         <Button
@@ -53,20 +39,3 @@ export default function YesNoInput({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { flexWrap: 'wrap', gap: spacing.sm },
-  option: {
-    minHeight: sizes.touchTarget,
-    marginHorizontal: 0,
-    marginVertical: 0,
-    paddingHorizontal: spacing.card,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-  },
-  selectedOption: {
-    borderColor: colors.brand,
-    backgroundColor: colors.brandTint,
-  },
-});
