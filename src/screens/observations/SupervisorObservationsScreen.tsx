@@ -22,6 +22,7 @@ export default function SupervisorObservationsScreen(): ReactElement {
       </ScreenToolbar>
       {tab === 'open' ? (
         <ObservationList
+          key={tab}
           loadState={{ ...loadState, loadMore: undefined }}
           // Oldest first, because those expire first.
           rows={rows.filter(isOpenRequest).reverse()}
@@ -35,6 +36,7 @@ export default function SupervisorObservationsScreen(): ReactElement {
         />
       ) : (
         <ObservationList
+          key={tab}
           loadState={loadState}
           rows={rows.filter(row => !isOpenRequest(row))}
           rowScreen="ObservationDetail"

@@ -61,6 +61,7 @@ export default function PrivilegesScreen(): ReactElement {
         <Tabs options={TABS} value={tab} onChange={setTab} />
       </ScreenToolbar>
       <ListBody
+        key={tab}
         loadState={privileges}
         items={matches}
         getKey={({ procedureId, departmentId }) =>
