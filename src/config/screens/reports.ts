@@ -1,3 +1,4 @@
+import { TRAINEE_ROLES } from '@wardtally/domain';
 import type { ScreenDefinition } from '../../types/screenDefinition';
 
 export const REPORT_SCREENS: ScreenDefinition[] = [
@@ -7,7 +8,7 @@ export const REPORT_SCREENS: ScreenDefinition[] = [
     getComponent: () => require('../../screens/reports/TraineesScreen').default,
     link: {
       label: 'Trainees',
-      icon: 'account-group-outline',
+      icon: 'account-school-outline',
       group: 'program',
     },
   },
@@ -67,7 +68,7 @@ export const REPORT_SCREENS: ScreenDefinition[] = [
   },
   {
     name: 'OwnExports',
-    roles: ['gme', 'ume'],
+    roles: TRAINEE_ROLES,
     getComponent: () =>
       require('../../screens/reports/OwnExportsScreen').default,
     link: {

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  ApiError,
   conferenceUpdateSchema,
   getConferenceEndError,
   getRepeatUntilError,
+  isVersionConflict,
   newConferenceSchema,
-  VERSION_CONFLICT,
   type Conference,
   type TimeInterval,
 } from '@wardtally/domain';
@@ -85,7 +84,7 @@ export function useConferenceEditor(
       discardGuard.leaveScreen();
     },
     onError(error) {
-      if (error instanceof ApiError && error.code === VERSION_CONFLICT) {
+      if (isVersionConflict(error)) {
         setHasConflict(true);
       }
     },

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  ApiError,
   EVALUATION_SCALE_MAX,
   evaluationFormFieldsSchema,
-  VERSION_CONFLICT,
+  isVersionConflict,
   type EvaluationForm,
   type EvaluationFormFields,
   type EvaluationFormInput,
@@ -98,8 +97,7 @@ export function useEvaluationFormEditor(
 
   const { errors } = formState;
   const questionsError = errors.questions?.root ?? errors.questions;
-  const hasConflict =
-    save.error instanceof ApiError && save.error.code === VERSION_CONFLICT;
+  const hasConflict = isVersionConflict(save.error);
   return {
     control,
     questions,

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  ApiError,
+  isVersionConflict,
   supervisionSchema,
   targetTextSchema,
-  VERSION_CONFLICT,
   type Catalog,
   type Procedure,
   type TargetImpact,
@@ -85,7 +84,7 @@ export function useTargetEditor(procedure: Procedure): TargetEditor {
       discardGuard.leaveScreen();
     },
     onError(error) {
-      if (error instanceof ApiError && error.code === VERSION_CONFLICT) {
+      if (isVersionConflict(error)) {
         setHasConflict(true);
       }
     },

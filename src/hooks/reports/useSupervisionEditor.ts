@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  ApiError,
+  isVersionConflict,
   supervisionOverrideFieldsSchema,
-  VERSION_CONFLICT,
   type ReviewPrivilege,
   type SupervisionOverrideFields,
   type SupervisionOverrideUpdate,
@@ -51,7 +50,7 @@ export function useSupervisionEditor({
       discardGuard.leaveScreen();
     },
     onError(error) {
-      if (error instanceof ApiError && error.code === VERSION_CONFLICT) {
+      if (isVersionConflict(error)) {
         setOpenedVersion(null);
       }
     },

@@ -1,7 +1,7 @@
 import { SCAN_LEAD_MINUTES } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import CodeCard from '../../components/conferences/CodeCard';
-import EmptyState from '../../components/EmptyState';
+import MessageBody from '../../components/MessageBody';
 import FigureCard from '../../components/FigureCard';
 import LoadFallback from '../../components/LoadFallback';
 import Notice from '../../components/Notice';
@@ -36,7 +36,7 @@ function CodeBody({ conferenceId }: { conferenceId: string }): ReactElement {
   }
   if (loadState.hasData && loadState.error) {
     return (
-      <EmptyState
+      <MessageBody
         icon="qrcode-remove"
         title="The code could not be renewed"
         message={getErrorMessage(loadState.error)}

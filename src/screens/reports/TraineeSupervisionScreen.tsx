@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import EmptyState from '../../components/EmptyState';
+import MessageBody from '../../components/MessageBody';
 import LoadFallback from '../../components/LoadFallback';
 import Screen from '../../components/Screen';
 import { useTraineeReview } from '../../hooks/reports/useTraineeReview';
@@ -20,7 +20,7 @@ export default function TraineeSupervisionScreen(): ReactElement {
         <SupervisionForm review={review} privilege={privilege} />
       )}
       {review && !privilege && (
-        <EmptyState
+        <MessageBody
           icon="shield-outline"
           title="This procedure was retired"
           message="Its supervision level can no longer be set."

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import EmptyState, { type EmptyStateProps } from '../../components/EmptyState';
+import type { EmptyStateProps } from '../../components/EmptyState';
+import MessageBody from '../../components/MessageBody';
 import LoadFallback from '../../components/LoadFallback';
 import ScrollBody from '../../components/ScrollBody';
 import { useCameraAccess } from '../../hooks/scan/useCameraAccess';
@@ -41,7 +42,7 @@ export default function CameraGate({ children }: PropsWithChildren): ReactNode {
   const settingsAction = { label: 'Open settings', onPress: openSettings };
   return (
     <ScrollBody>
-      <EmptyState
+      <MessageBody
         {...EXPLANATIONS[access]}
         action={access === 'denied' ? settingsAction : undefined}
       />
