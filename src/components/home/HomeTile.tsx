@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../config/theme';
-import type { ScreenLink } from '../../types/screenDefinition';
+import type { NamedLink } from '../../types/screenDefinition';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
@@ -9,12 +9,12 @@ import Touchable from '../Touchable';
 const MAX_BADGE_COUNT = 99;
 
 interface HomeTileProps {
-  link: ScreenLink;
+  link: NamedLink;
   pendingCount: number;
-  onPress(): void;
+  onPress(link: NamedLink): void;
 }
 
-export default function HomeTile({
+function HomeTile({
   link,
   pendingCount,
   onPress,
@@ -25,7 +25,7 @@ export default function HomeTile({
       aria-label={
         pendingCount > 0 ? `${link.label}, ${pendingCount} pending` : link.label
       }
-      onPress={onPress}
+      onPress={() => onPress(link)}
       style={[styles.tile, { backgroundColor: link.tileColor }]}
     >
       <View style={styles.iconCircle}>
@@ -46,6 +46,8 @@ export default function HomeTile({
     </Touchable>
   );
 }
+
+export default memo(HomeTile);
 
 const styles = StyleSheet.create({
   tile: {

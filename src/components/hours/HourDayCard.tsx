@@ -5,7 +5,8 @@ import {
   type Catalog,
   type HourEntry,
 } from '@wardtally/domain';
-import type { ReactElement } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../config/theme';
 import { formatRelativeDate } from '../../services/format';
@@ -40,7 +41,7 @@ function getDayNote(day: HourDay, isEditable: boolean): string | undefined {
   return isEditable ? 'No hours' : 'Not scheduled';
 }
 
-export default function HourDayCard({
+function HourDayCard({
   day,
   today,
   catalog,
@@ -127,6 +128,9 @@ export default function HourDayCard({
     </Card>
   );
 }
+
+// Compared by value, because every change rebuilds all the days.
+export default memo(HourDayCard, isDeepEqual);
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },

@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
-import Grid from '../../components/Grid';
 import GreetingCard from '../../components/home/GreetingCard';
-import HomeTile from '../../components/home/HomeTile';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import { useHome } from '../../hooks/home/useHome';
-import { useOpenRoute } from '../../hooks/useAppNavigation';
+import { useRefreshAll } from '../../hooks/home/useRefreshAll';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import HoursHomeSection from '../hours/HoursHomeSection';
 import SyncHomeSection from '../settings/SyncHomeSection';
 import SetupHomeSection from '../setup/SetupHomeSection';
 import ReportsHomeSection from '../reports/ReportsHomeSection';
+import TilesHomeSection from './TilesHomeSection';
 
 export default function HomeScreen(): ReactElement {
   const { user } = useSession();
   const today = useToday();
-  const openRoute = useOpenRoute();
-  const { tiles, pendingCounts, refresh } = useHome();
+  const refresh = useRefreshAll();
 
   return (
     <Screen
@@ -41,16 +38,7 @@ export default function HomeScreen(): ReactElement {
         {user.role === 'gme' && <HoursHomeSection />}
         {user.role === 'coordinator' && <SetupHomeSection />}
         {user.role === 'coordinator' && <ReportsHomeSection />}
-        <Grid>
-          {tiles.map(link => (
-            <HomeTile
-              key={link.name}
-              link={link}
-              pendingCount={pendingCounts[link.name] ?? 0}
-              onPress={() => openRoute(link)}
-            />
-          ))}
-        </Grid>
+        <TilesHomeSection />
       </ScrollBody>
     </Screen>
   );

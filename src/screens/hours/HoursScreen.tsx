@@ -5,6 +5,7 @@ import {
   type HourEntry,
 } from '@wardtally/domain';
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import ExpiryNotice from '../../components/hours/ExpiryNotice';
@@ -31,14 +32,17 @@ export default function HoursScreen(): ReactElement {
     isViolationInRange(violation, getWindowRange(today)),
   );
 
-  function openEntry(entry: HourEntry): void {
+  const addEntry = useLatestCallback((date: string) =>
+    navigation.navigate('HourEntry', { date }),
+  );
+  const openEntry = useLatestCallback((entry: HourEntry) => {
     reviewSheet.close();
     navigation.navigate('HourEntry', { entryId: entry.id });
-  }
-
-  function openViolations(): void {
-    navigation.navigate('Violations');
-  }
+  });
+  const approveEntry = useLatestCallback(hours.approveEntry);
+  const openViolations = useLatestCallback(() =>
+    navigation.navigate('Violations'),
+  );
 
   function approveScheduled(): void {
     reviewSheet.close();
@@ -72,9 +76,9 @@ export default function HoursScreen(): ReactElement {
             day={day}
             today={today}
             catalog={catalog}
-            onAddEntry={date => navigation.navigate('HourEntry', { date })}
+            onAddEntry={addEntry}
             onOpenEntry={openEntry}
-            onApproveEntry={hours.approveEntry}
+            onApproveEntry={approveEntry}
             onOpenViolations={openViolations}
           />
         )}
