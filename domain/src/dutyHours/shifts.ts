@@ -26,12 +26,11 @@ function isContinuation(shift: Shift, entry: DutyEntry): boolean {
 export function groupShifts(countedEntries: readonly DutyEntry[]): Shift[] {
   const onSiteEntries = countedEntries
     .filter(entry => entry.type !== 'at_home_call')
-    .sort(
-      (first, second) => Date.parse(first.start) - Date.parse(second.start),
-    );
+    .map(entry => ({ entry, startMs: Date.parse(entry.start) }))
+    .sort((first, second) => first.startMs - second.startMs);
 
   const shifts: Shift[] = [];
-  for (const entry of onSiteEntries) {
+  for (const { entry } of onSiteEntries) {
     const currentShift = shifts.at(-1);
     if (currentShift && isContinuation(currentShift, entry)) {
       currentShift.entries.push(entry);

@@ -6,7 +6,8 @@ import {
   type Catalog,
   type HourFields,
 } from '@wardtally/domain';
-import type { ReactElement } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { colors } from '../../config/theme';
 import { listLocationOptions } from '../../services/catalog';
 import {
@@ -47,7 +48,7 @@ interface HourEntryFieldsProps {
   onChange(fields: HourFields): void;
 }
 
-export default function HourEntryFields({
+function HourEntryFields({
   fields,
   today,
   catalog,
@@ -138,3 +139,5 @@ export default function HourEntryFields({
     </>
   );
 }
+
+export default memo(HourEntryFields, isDeepEqual);

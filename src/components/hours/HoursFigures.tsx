@@ -5,11 +5,11 @@ import {
   WINDOW_DAYS,
   type WindowTotals,
 } from '@wardtally/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import FigureCard from '../FigureCard';
 import Grid from '../Grid';
 
-export default function HoursFigures({
+function HoursFigures({
   meanWeeklyHours,
   daysOff,
 }: WindowTotals): ReactElement {
@@ -30,3 +30,5 @@ export default function HoursFigures({
     </Grid>
   );
 }
+
+export default memo(HoursFigures);

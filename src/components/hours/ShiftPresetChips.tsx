@@ -1,5 +1,6 @@
 import type { Catalog, HourFields } from '@wardtally/domain';
-import type { ReactElement } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import {
   applyPreset,
   formatPresetLabel,
@@ -17,7 +18,7 @@ interface ShiftPresetChipsProps {
   onChange(fields: HourFields): void;
 }
 
-export default function ShiftPresetChips({
+function ShiftPresetChips({
   presets,
   fields,
   catalog,
@@ -38,3 +39,5 @@ export default function ShiftPresetChips({
     </Field>
   );
 }
+
+export default memo(ShiftPresetChips, isDeepEqual);

@@ -4,7 +4,8 @@ import {
   isDateEditable,
   type Catalog,
 } from '@wardtally/domain';
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import DiscardDialog from '../../components/DiscardDialog';
@@ -36,12 +37,10 @@ export default function HourEntryForm({
 }: HourEntryFormProps): ReactElement {
   const navigation = useAppNavigation();
   const editor = useEntryEditor(params, hours);
-  const { fields, setFields, savedEntry, failedItem, command, discardGuard } =
-    editor;
-  const presets = useMemo(
-    () => listShiftPresets(hours.entries, catalog),
-    [hours.entries, catalog],
-  );
+  const { fields, savedEntry, failedItem, command, discardGuard } = editor;
+  const setFields = useLatestCallback(editor.setFields);
+  // Fixed at opening, so that a sync does not reorder the chips under a finger.
+  const [presets] = useState(() => listShiftPresets(hours.entries, catalog));
 
   const conflictingId =
     command.error instanceof ApiError ? command.error.conflictingId : undefined;
