@@ -5,7 +5,7 @@ import { applyWindowRule, buildFinding } from './findings';
 import { DAYS_OFF_RULE, WEEKLY_HOURS_RULE } from './findViolations';
 import { measureHours } from './measure';
 import type { Caution, CautionRule, DutyEntry } from './schemas';
-import { groupShifts, type Shift } from './shifts';
+import { groupShifts, measureShiftHours, type Shift } from './shifts';
 import {
   groupWorkDays,
   listLeaveWindows,
@@ -67,7 +67,10 @@ function findRestAfterLongShiftCautions(
     if (!nextEntry) {
       return [];
     }
-    const restHours = measureHours({ start: shift.end, end: nextEntry.start });
+    const restHours = measureHours({
+      start: lastEntry.end,
+      end: nextEntry.start,
+    });
     return restHours < MIN_REST_AFTER_LONG_SHIFT_HOURS
       ? [
           buildFinding<CautionRule>(
@@ -121,7 +124,7 @@ export function findCautions(
   const countedEntries = entries.filter(isCounted);
   const workDays = groupWorkDays(countedEntries);
   const longShifts = groupShifts(countedEntries).filter(
-    shift => measureHours(shift) >= LONG_SHIFT_HOURS,
+    shift => measureShiftHours(shift) >= LONG_SHIFT_HOURS,
   );
   return [
     ...findFullDayOffCautions(workDays),

@@ -1,9 +1,13 @@
 import { isCounted } from '../hours';
 import { applyWindowRule, buildFinding, type WindowRule } from './findings';
 import { DUTY_LIMITS } from './limits';
-import { measureHours } from './measure';
 import type { DutyEntry, DutyRule, Violation } from './schemas';
-import { groupShifts, type Shift } from './shifts';
+import {
+  groupShifts,
+  measureGapHours,
+  measureShiftHours,
+  type Shift,
+} from './shifts';
 import { groupWorkDays, listWindows } from './windows';
 
 export const WEEKLY_HOURS_RULE: WindowRule<DutyRule> = {
@@ -23,12 +27,12 @@ export const DAYS_OFF_RULE: WindowRule<DutyRule> = {
 function findContinuousDutyViolations(shifts: readonly Shift[]): Violation[] {
   const limit = DUTY_LIMITS.continuous_24_4;
   return shifts
-    .filter(shift => measureHours(shift) > limit)
+    .filter(shift => measureShiftHours(shift) > limit)
     .map(shift =>
       buildFinding(
         'continuous_24_4',
         limit,
-        measureHours(shift),
+        measureShiftHours(shift),
         shift.entries,
       ),
     );
@@ -40,7 +44,7 @@ function findRestViolations(shifts: readonly Shift[]): Violation[] {
   for (let index = 1; index < shifts.length; index += 1) {
     const previous = shifts[index - 1];
     const next = shifts[index];
-    const restHours = measureHours({ start: previous.end, end: next.start });
+    const restHours = measureGapHours(previous, next);
     if (restHours < limit) {
       const lastEntry = previous.entries[previous.entries.length - 1];
       violations.push(

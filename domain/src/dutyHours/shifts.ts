@@ -1,44 +1,52 @@
-import type { TimeInterval } from '../hours';
-import { measureHours } from './measure';
+import { roundToQuarterHours } from './measure';
 import type { DutyEntry } from './schemas';
 
 const MAX_BREAK_HOURS = 1;
 const MAX_SHIFT_HOURS_WITH_BREAK = 16;
 
 /** A run of consecutive clinical or moonlighting entries. */
-export interface Shift extends TimeInterval {
+export interface Shift {
+  startMs: number;
+  endMs: number;
   entries: DutyEntry[];
 }
 
-function isContinuation(shift: Shift, entry: DutyEntry): boolean {
-  const gapHours = measureHours({ start: shift.end, end: entry.start });
-  if (gapHours <= 0) {
-    return true;
-  }
+export function measureShiftHours({ startMs, endMs }: Shift): number {
+  return roundToQuarterHours(endMs - startMs);
+}
+
+export function measureGapHours(previous: Shift, next: Shift): number {
+  return roundToQuarterHours(next.startMs - previous.endMs);
+}
+
+function isContinuation(shift: Shift, next: Shift): boolean {
+  const gapHours = measureGapHours(shift, next);
+  const spanHours = roundToQuarterHours(next.endMs - shift.startMs);
   return (
-    gapHours <= MAX_BREAK_HOURS &&
-    measureHours({ start: shift.start, end: entry.end }) <=
-      MAX_SHIFT_HOURS_WITH_BREAK
+    gapHours <= 0 ||
+    (gapHours <= MAX_BREAK_HOURS && spanHours <= MAX_SHIFT_HOURS_WITH_BREAK)
   );
 }
 
 /** Groups counted entries into shifts, in chronological order. */
 export function groupShifts(countedEntries: readonly DutyEntry[]): Shift[] {
-  const onSiteEntries = countedEntries
+  const singleEntryShifts = countedEntries
     .filter(entry => entry.type !== 'at_home_call')
-    .map(entry => ({ entry, startMs: Date.parse(entry.start) }))
+    .map(entry => ({
+      startMs: Date.parse(entry.start),
+      endMs: Date.parse(entry.end),
+      entries: [entry],
+    }))
     .sort((first, second) => first.startMs - second.startMs);
 
   const shifts: Shift[] = [];
-  for (const { entry } of onSiteEntries) {
+  for (const next of singleEntryShifts) {
     const currentShift = shifts.at(-1);
-    if (currentShift && isContinuation(currentShift, entry)) {
-      currentShift.entries.push(entry);
-      if (Date.parse(entry.end) > Date.parse(currentShift.end)) {
-        currentShift.end = entry.end;
-      }
+    if (currentShift && isContinuation(currentShift, next)) {
+      currentShift.entries.push(...next.entries);
+      currentShift.endMs = Math.max(currentShift.endMs, next.endMs);
     } else {
-      shifts.push({ start: entry.start, end: entry.end, entries: [entry] });
+      shifts.push(next);
     }
   }
   return shifts;

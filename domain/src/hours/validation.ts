@@ -92,7 +92,7 @@ export function assertNoOverlap(
   context: HourRuleContext,
 ): void {
   const conflict = candidates.find(
-    candidate => candidate.id !== entry.id && hasOverlap(candidate, entry),
+    candidate => candidate.id !== entry.id && hasOverlap(entry, candidate),
   );
   if (!conflict) {
     return;
