@@ -19,7 +19,20 @@ export async function tapInDialog(page, name, role = 'button') {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+function trackOpenRequests(page) {
+  const openRequests = new Set();
+  page.on('request', request => {
+    if (request.url().includes('/api/')) {
+      openRequests.add(request);
+    }
+  });
+  page.on('requestfinished', request => openRequests.delete(request));
+  page.on('requestfailed', request => openRequests.delete(request));
+  return openRequests;
+}
+
 export async function signIn(page, email) {
+  const openRequests = trackOpenRequests(page);
   await page.getByLabel('Email', { exact: true }).fill(email);
   await tapControl(page, 'Send me a passcode');
   const passcodeInput = getControl(page, 'Passcode', 'textbox');
@@ -28,6 +41,8 @@ export async function signIn(page, email) {
     await waitForMailText(email, /(?<=passcode is )\d{8}/),
   );
   await expect(getControl(page, 'Home', 'heading')).toBeVisible();
+  // A new program's checklist moves the tiles when it has loaded.
+  await expect.poll(() => openRequests.size).toBe(0);
 }
 
 export function openTile(page, label) {

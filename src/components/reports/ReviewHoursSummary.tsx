@@ -16,7 +16,11 @@ export default function ReviewHoursSummary({
     <>
       {meanWeeklyHours > 0 ? (
         <Section title={`Last ${WINDOW_DAYS} days, as logged`}>
-          <HoursFigures meanWeeklyHours={meanWeeklyHours} daysOff={daysOff} />
+          <HoursFigures
+            isLoaded
+            meanWeeklyHours={meanWeeklyHours}
+            daysOff={daysOff}
+          />
         </Section>
       ) : (
         <Notice

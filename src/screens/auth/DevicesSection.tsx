@@ -6,7 +6,7 @@ import ErrorNotice from '../../components/ErrorNotice';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
-import SectionLoadStatus from '../../components/auth/SectionLoadStatus';
+import SectionLoadStatus from '../../components/SectionLoadStatus';
 import { useSignedInDevices } from '../../hooks/auth/useSignedInDevices';
 import { formatDateWithYear, formatInstant } from '../../services/format';
 

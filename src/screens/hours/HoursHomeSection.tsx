@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import HoursFigures from '../../components/hours/HoursFigures';
 import { useHours } from '../../hooks/hours/useHours';
 
-export default function HoursHomeSection(): ReactElement | null {
+export default function HoursHomeSection(): ReactElement {
   const { entries, today, loadState } = useHours();
-  return loadState.hasData ? (
-    <HoursFigures {...getWindowTotals(entries, today)} />
-  ) : null;
+  return (
+    <HoursFigures
+      {...getWindowTotals(entries, today)}
+      isLoaded={loadState.hasData}
+    />
+  );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, sizes } from '../../config/theme';
-import { NetworkError } from '../../services/errors';
-import type { LoadState } from '../../types/loadState';
-import Card from '../Card';
-import IconButton from '../IconButton';
-import ListRow from '../ListRow';
-import StaleNotice from '../StaleNotice';
+import { colors, sizes } from '../config/theme';
+import { NetworkError } from '../services/errors';
+import type { LoadState } from '../types/loadState';
+import Card from './Card';
+import IconButton from './IconButton';
+import ListRow from './ListRow';
+import StaleNotice from './StaleNotice';
 
 interface SectionLoadStatusProps {
   loadState: LoadState;
