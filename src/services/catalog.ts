@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Catalog } from '@wardtally/domain';
+import { MINUTE_MS, type Catalog, type Person } from '@wardtally/domain';
 import type { SelectOption } from '../types/display';
 
 export const CATALOG_QUERY_KEY = ['catalog'];
@@ -26,4 +26,8 @@ export function listLocationOptions(
         ({ id }) => id === location.departmentId,
       )?.name,
     }));
+}
+
+export function toPersonOption({ id, fullName }: Person): SelectOption {
+  return { value: id, label: fullName };
 }

@@ -63,3 +63,8 @@ export function formatTimeRange(interval: TimeInterval): string {
     ? `${times} next day`
     : `${times}, ${dayCount} days later`;
 }
+
+/** "Jan 6, 2027" in the device's time zone. */
+export function formatInstantDate(instant: string): string {
+  return formatDateWithYear(toDeviceLocal(instant).date);
+}

@@ -1,13 +1,10 @@
 import { isTrainee, type Person, type Role } from '../auth';
-import { addDays, ApiError, createNotFoundError, DAY_MS } from '../common';
+import { addDays, ApiError, createNotFoundError } from '../common';
 import { assertEvaluationOpen } from './answers';
 import type { EvaluationAudience, EvaluationForm } from './formSchemas';
 import type { Evaluation, EvaluationPair } from './schemas';
 
 export const EVALUATION_DUE_DAYS = 14;
-
-/** Up to this age, a queued write counts as made when it was saved. */
-export const MAX_EVALUATION_QUEUE_AGE_MS = 60 * DAY_MS;
 
 export interface EvaluationParticipant extends Person {
   role: Role;

@@ -1,7 +1,6 @@
 import {
   addDays,
   countDaysBetween,
-  DAY_MS,
   isDateInRange,
   type DateRange,
 } from '../common';
@@ -10,9 +9,6 @@ import type { HourEntry } from './schemas';
 export const EDITABLE_PAST_DAYS = 13;
 const VISIBLE_FUTURE_DAYS = 2;
 const EXPIRY_NOTICE_DAYS = 2;
-
-/** Up to this age, a queued write is validated against the date it was saved on. */
-export const MAX_HOURS_QUEUE_AGE_MS = 60 * DAY_MS;
 
 export function getEditableRange(today: string): DateRange {
   return { from: addDays(today, -EDITABLE_PAST_DAYS), to: today };

@@ -40,6 +40,16 @@ export function hasOverlap(first: TimeInterval, second: TimeInterval): boolean {
   );
 }
 
+export function hasCountedOverlap(
+  entry: TimeInterval & { id: string },
+  entries: readonly HourEntry[],
+): boolean {
+  return entries.some(
+    other =>
+      other.id !== entry.id && isCounted(other) && hasOverlap(entry, other),
+  );
+}
+
 export function getDurationMs({ start, end }: TimeInterval): number {
   return Date.parse(end) - Date.parse(start);
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Text } from 'react-native-svg';
 import { colors, typography } from '../../config/theme';
-import { formatInstantDate } from '../../services/observations/observationFormat';
 import AppText from '../AppText';
 import Row from '../Row';
+import { formatInstantDate } from '../../services/format';
 
 const LEVEL_HEIGHT = 20;
 const POINT_RADIUS = 4;

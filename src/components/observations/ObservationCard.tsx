@@ -3,10 +3,7 @@ import {
   type ObservationState,
 } from '@wardtally/domain';
 import { memo, type ReactElement } from 'react';
-import {
-  formatInstantDate,
-  formatLevel,
-} from '../../services/observations/observationFormat';
+import { formatLevel } from '../../services/observations/observationFormat';
 import {
   OBSERVATION_STATE_DISPLAY,
   type ObservationRow,
@@ -17,6 +14,7 @@ import ListRow from '../ListRow';
 import Row from '../Row';
 import StatusPill from '../StatusPill';
 import SyncLabel from '../SyncLabel';
+import { formatInstantDate } from '../../services/format';
 
 interface ObservationCardProps extends ObservationRow {
   state: ObservationState;

@@ -2,10 +2,9 @@ import {
   findUpcomingViolations,
   formatCount,
   getVisibleRange,
-  hasOverlap,
+  hasCountedOverlap,
   isApprovalExpiring,
   isBatchApprovable,
-  isCounted,
   listDates,
   type BatchStatus,
   type HourEntry,
@@ -78,15 +77,7 @@ export function useHoursList(): HoursList {
       .map(row => row.entry)
       .filter(entry => isBatchApprovable(entry, status, today))
       // A shift that overlaps logged hours must be corrected on its own.
-      .filter(
-        entry =>
-          !entries.some(
-            other =>
-              other.id !== entry.id &&
-              isCounted(other) &&
-              hasOverlap(other, entry),
-          ),
-      );
+      .filter(entry => !hasCountedOverlap(entry, entries));
   const batches = {
     pending: listBatch('pending'),
     scheduled: listBatch('scheduled'),

@@ -17,12 +17,10 @@ import ScrollBody from '../../components/ScrollBody';
 import SelectField from '../../components/SelectField';
 import { useAssignmentEditor } from '../../hooks/evaluations/useAssignmentEditor';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import {
-  toFormOption,
-  toPersonOption,
-} from '../../services/evaluations/evaluationText';
+import { toFormOption } from '../../services/evaluations/evaluationText';
 import type { SelectOption } from '../../types/display';
 import { ROLE_LABELS } from '../../types/roles';
+import { toPersonOption } from '../../services/catalog';
 
 function toEvaluatorOption(member: ProgramMember): SelectOption {
   return { ...toPersonOption(member), description: ROLE_LABELS[member.role] };

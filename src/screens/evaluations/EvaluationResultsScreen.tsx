@@ -5,9 +5,9 @@ import ScreenToolbar from '../../components/ScreenToolbar';
 import SelectField from '../../components/SelectField';
 import Tabs from '../../components/Tabs';
 import { useProgramMembers } from '../../hooks/useProgramMembers';
-import { toPersonOption } from '../../services/evaluations/evaluationText';
 import EvaluationListBody from './EvaluationListBody';
 import ReleaseListBody from './ReleaseListBody';
+import { toPersonOption } from '../../services/catalog';
 
 const TABS = [
   { value: 'trainees', label: 'Trainees' },

@@ -16,13 +16,11 @@ import ScrollBody from '../../components/ScrollBody';
 import SelectField from '../../components/SelectField';
 import { useEvaluationRequest } from '../../hooks/evaluations/useEvaluationRequest';
 import { useSession } from '../../hooks/useSession';
-import {
-  toFormOption,
-  toPersonOption,
-} from '../../services/evaluations/evaluationText';
+import { toFormOption } from '../../services/evaluations/evaluationText';
 import { formatShortDate } from '../../services/format';
 import FailedItemNotice from '../settings/FailedItemNotice';
 import TraineeField from './TraineeField';
+import { toPersonOption } from '../../services/catalog';
 
 const SUBJECT_OPTIONS = [
   { value: 'me', label: 'Me' },

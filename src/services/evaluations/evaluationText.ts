@@ -7,15 +7,13 @@ import {
   type EvaluationForm,
   type EvaluationAudience,
   type EvaluationQuestion,
-  type Person,
 } from '@wardtally/domain';
 import type { SelectOption, StatusDisplay } from '../../types/display';
 import {
   AUDIENCE_LABELS,
   EVALUATION_STATUS_DISPLAY,
 } from '../../types/evaluations';
-import { formatShortDate } from '../format';
-import { formatInstantDate } from '../observations/observationFormat';
+import { formatInstantDate, formatShortDate } from '../format';
 
 export function formatAnswer(
   { scaleMax }: EvaluationQuestion,
@@ -76,8 +74,4 @@ export function describeForm(form: {
 
 export function toFormOption(form: EvaluationForm): SelectOption {
   return { value: form.id, label: form.name, description: describeForm(form) };
-}
-
-export function toPersonOption({ id, fullName }: Person): SelectOption {
-  return { value: id, label: fullName };
 }

@@ -1,8 +1,7 @@
 import {
   findViolations,
   getDurationError,
-  hasOverlap,
-  isCounted,
+  hasCountedOverlap,
   type HourEntry,
   type HourFields,
   type Violation,
@@ -14,12 +13,10 @@ export function forecastViolations(
   fields: HourFields,
   entries: readonly HourEntry[],
 ): Violation[] {
-  const otherEntries = entries.filter(
-    entry => entry.id !== entryId && isCounted(entry),
-  );
+  const otherEntries = entries.filter(entry => entry.id !== entryId);
   const isSavable =
     !getDurationError(fields) &&
-    !otherEntries.some(entry => hasOverlap(entry, fields));
+    !hasCountedOverlap({ ...fields, id: entryId }, entries);
   if (!isSavable) {
     return [];
   }

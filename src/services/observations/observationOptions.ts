@@ -1,8 +1,8 @@
 import type { Epa, Person } from '@wardtally/domain';
 import type { SelectOption } from '../../types/display';
 import type { ObservationRow } from '../../types/observations';
-import { toPersonOption } from '../evaluations/evaluationText';
 import { moveRecentFirst } from '../recentOptions';
+import { toPersonOption } from '../catalog';
 
 export const UNLISTED_SUPERVISOR = 'unlisted';
 const RECENT_SETTINGS = { maxCount: 4, labelPosition: 'end' } as const;

@@ -2,8 +2,7 @@
 import type { Catalog, ProcedureLog } from '@wardtally/domain';
 import type { SelectOption } from '../../types/display';
 import type { LogPreset } from '../../types/procedures';
-import { listLocationOptions } from '../catalog';
-import { toPersonOption } from '../evaluations/evaluationText';
+import { listLocationOptions, toPersonOption } from '../catalog';
 import { moveRecentFirst } from '../recentOptions';
 
 const RECENT_SETTINGS = { maxCount: 5, labelPosition: 'start' } as const;

@@ -8,7 +8,7 @@ import {
   createRequestedEvaluation,
   getDefaultEvaluationDueDate,
   isPooledEvaluation,
-  MAX_EVALUATION_QUEUE_AGE_MS,
+  MAX_QUEUE_AGE_MS,
   resolveEvaluationPair,
   type Evaluation,
   type EvaluationAnswers,
@@ -42,7 +42,7 @@ import {
 } from './withdrawals.queries';
 
 function getSaveTime(context: RequestContext): string {
-  return getEffectiveTime(context, MAX_EVALUATION_QUEUE_AGE_MS).toISOString();
+  return getEffectiveTime(context, MAX_QUEUE_AGE_MS).toISOString();
 }
 
 /** The event of a pooled evaluation omits its subject, because its actor is the author. */

@@ -1,7 +1,7 @@
 import {
   getEditableRange,
   getVisibleRange,
-  MAX_HOURS_QUEUE_AGE_MS,
+  MAX_QUEUE_AGE_MS,
   padByWindow,
   type HourRuleContext,
 } from '@wardtally/domain';
@@ -21,7 +21,7 @@ export interface LoadedRuleContext extends HourRuleContext {
 
 /** Returns the device's date that a write of hours is validated against. */
 export function getSavedDate(context: RequestContext): string {
-  const effectiveTime = getEffectiveTime(context, MAX_HOURS_QUEUE_AGE_MS);
+  const effectiveTime = getEffectiveTime(context, MAX_QUEUE_AGE_MS);
   return toLocalDateTime(effectiveTime, context.timeZone).date;
 }
 

@@ -2,10 +2,10 @@ import { Injectable } from '@nestjs/common';
 import {
   completeObservation,
   createObservation,
-  DAY_MS,
   disputeObservation,
   idSchema,
   instantSchema,
+  MAX_QUEUE_AGE_MS,
   type EpaProgress,
   type NewObservation,
   type Observation,
@@ -37,7 +37,6 @@ import {
 } from './observations.queries';
 
 const PAGE_SIZE = 50;
-const MAX_QUEUE_AGE_MS = 60 * DAY_MS;
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 @Injectable()
