@@ -1,4 +1,4 @@
-import type { Queryable } from '../../server/src/db/database';
+import type { Database, Queryable } from '../../server/src/db/database';
 import { toLocalDateTime } from '../../server/src/time-zones';
 import { insertProgram, insertUser } from '../database/records';
 import type { SampleContext } from './context';
@@ -29,8 +29,8 @@ async function insertAccounts(
 }
 
 /** Does nothing if the database already has a program. */
-export function loadSampleData(database: Queryable, now: Date): Promise<void> {
-  return database.transaction().execute(async transaction => {
+export function loadSampleData(database: Database, now: Date): Promise<void> {
+  return database.runTransaction(async transaction => {
     const existingProgram = await transaction
       .selectFrom('programs')
       .select('id')

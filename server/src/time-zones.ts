@@ -1,4 +1,4 @@
-import type { LocalDateTime } from '@wardtally/domain';
+import { MINUTE_MS, type LocalDateTime } from '@wardtally/domain';
 import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
 import { z } from 'zod';
@@ -16,16 +16,22 @@ export const timeZoneSchema = z
     'Not an IANA time zone, such as America/New_York.',
   );
 
+// Cached because each conversion calls Intl, and most are of the current minute.
+const localIsoByMinute = new LRUCache<string, string>({ max: 1000 });
+
 export function toLocalDateTime(
   instant: string | Date,
   timeZone: string,
 ): LocalDateTime {
-  const localIso = DateTime.fromJSDate(new Date(instant), {
-    zone: timeZone,
-  }).toISO();
+  const instantMs = new Date(instant).getTime();
+  const cacheKey = `${timeZone} ${Math.floor(instantMs / MINUTE_MS)}`;
+  const localIso =
+    localIsoByMinute.get(cacheKey) ??
+    DateTime.fromMillis(instantMs, { zone: timeZone }).toISO();
   if (localIso === null) {
     throw new RangeError(`Invalid instant ${instant} or timeZone ${timeZone}`);
   }
+  localIsoByMinute.set(cacheKey, localIso);
   return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
 }
 

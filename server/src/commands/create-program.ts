@@ -55,8 +55,9 @@ export async function createProgram(args: string[]): Promise<void> {
   await migrateDatabase(config.DATABASE_URL);
   const pool = createPool(config.DATABASE_URL);
   await new Database(pool)
-    .transaction()
-    .execute(transaction => insertProgram(transaction, program, coordinator))
+    .runTransaction(transaction =>
+      insertProgram(transaction, program, coordinator),
+    )
     .finally(() => pool.end());
   console.log(
     `Created ${options.name}. ${coordinator.fullName} can now sign in as ${coordinator.email}.`,

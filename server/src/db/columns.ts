@@ -6,7 +6,7 @@ export type JsonColumn<Value> = ColumnType<Value, string, string>;
 /** Like `in`, but takes one parameter and accepts an empty list. */
 export function matchAnyId(
   column: string,
-  ids: readonly string[],
+  ids: readonly string[] | Expression<readonly string[]>,
 ): Expression<SqlBool> {
   return sql`${sql.ref(column)} = any(${ids}::uuid[])`;
 }

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import { Pool } from 'pg';
 import type { Tables } from './tables';
+import { runTransaction, type TransactionOperation } from './transaction';
 import { createTypeParsers } from './type-parsers';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -9,8 +10,18 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 export type Queryable = Kysely<Tables>;
 
 export class Database extends Kysely<Tables> {
-  constructor(pool: Pool) {
+  constructor(private readonly pool: Pool) {
     super({ dialect: new PostgresDialect({ pool }) });
+  }
+
+  /**
+   * Statements that `operation` starts together, as with Promise.all, share a
+   * round trip and run in the order in which they were started.
+   */
+  runTransaction<Result>(
+    operation: TransactionOperation<Result>,
+  ): Promise<Result> {
+    return runTransaction(this.pool, operation);
   }
 }
 
@@ -25,6 +36,7 @@ export function createPool(databaseUrl: string): Pool {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    pipeline: true,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));

@@ -1,5 +1,13 @@
 import { sql } from 'kysely';
 import type { Queryable } from './database';
+import { prepareQuery } from './prepared-query';
+
+const lockIds = prepareQuery<{ ids: string[] }>(
+  (_database, bind) => sql`
+    select pg_advisory_xact_lock(hashtextextended(id, 0))
+    from unnest(${bind('ids')}::text[]) as id
+  `,
+);
 
 /**
  * Serializes writes per user until the transaction ends. Locks are taken in
@@ -9,8 +17,5 @@ export async function lockUsers(
   transaction: Queryable,
   userIds: readonly string[],
 ): Promise<void> {
-  await sql`
-    select pg_advisory_xact_lock(hashtextextended(id, 0))
-    from unnest(${userIds.toSorted()}::text[]) as id
-  `.execute(transaction);
+  await lockIds(transaction, { ids: userIds.toSorted() });
 }

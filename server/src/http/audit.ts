@@ -1,4 +1,6 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import type { Queryable } from '../db/database';
+import { prepareQuery } from '../db/prepared-query';
 
 export interface AuditedChange<Row extends object> {
   /** `<record type>.<verb>`, for example `hour_entry.approve`. */
@@ -35,16 +37,28 @@ export function buildAuditEvent<Row extends object>({
   };
 }
 
-/** Takes the events as one parameter, so their number is not limited. */
-export function buildAuditInsert(
-  events: readonly AuditEvent[],
-  { user, savedAt, now }: { user: { id: string }; savedAt: Date; now: Date },
-): RawBuilder<unknown> {
-  return sql`
+// Takes the events as one parameter, so their number is not limited.
+const insertEvents = prepareQuery<
+  Record<'actorId' | 'savedAt' | 'receivedAt' | 'eventsJson', string>
+>(
+  (_database, bind) => sql`
     insert into audit_events
       ("actorId", "savedAt", "receivedAt", action, "recordId", "ownerId", before, after)
-    select ${user.id}, ${savedAt.toISOString()}, ${now.toISOString()}, event.*
-    from jsonb_to_recordset(${JSON.stringify(events)})
+    select ${bind('actorId')}, ${bind('savedAt')}, ${bind('receivedAt')}, event.*
+    from jsonb_to_recordset(${bind('eventsJson')})
       as event (action text, "recordId" uuid, "ownerId" uuid, before jsonb, after jsonb)
-  `;
+  `,
+);
+
+export async function insertAuditEvents(
+  transaction: Queryable,
+  events: readonly AuditEvent[],
+  { user, savedAt, now }: { user: { id: string }; savedAt: Date; now: Date },
+): Promise<void> {
+  await insertEvents(transaction, {
+    actorId: user.id,
+    savedAt: savedAt.toISOString(),
+    receivedAt: now.toISOString(),
+    eventsJson: JSON.stringify(events),
+  });
 }

@@ -59,8 +59,7 @@ it.each([
 
 it('classifies a connection lost mid-transaction as a 503 and recovers', async () => {
   const error = await server.database
-    .transaction()
-    .execute(transaction =>
+    .runTransaction(transaction =>
       sql`select pg_terminate_backend(pg_backend_pid())`.execute(transaction),
     )
     .catch(caught => caught);

@@ -1,19 +1,38 @@
 import { ApiError } from '@wardtally/domain';
-import { sql, type RawBuilder } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Queryable } from '../db/database';
+import { prepareQuery } from '../db/prepared-query';
+import type { Tables } from '../db/tables';
 import type { IdempotentRequest } from './request-context';
+
+const selectKey = prepareQuery<
+  { userId: string; key: string },
+  { requestHash: string; response: unknown }
+>((database, bind) =>
+  database
+    .selectFrom('idempotency_keys')
+    .select(['requestHash', 'response'])
+    .where('userId', '=', bind('userId'))
+    .where('key', '=', bind('key')),
+);
+
+const insertKey = prepareQuery<Insertable<Tables['idempotency_keys']>>(
+  (database, bind) =>
+    database.insertInto('idempotency_keys').values({
+      userId: bind('userId'),
+      key: bind('key'),
+      requestHash: bind('requestHash'),
+      response: bind('response'),
+      createdAt: bind('createdAt'),
+    }),
+);
 
 export async function findStoredResponse(
   transaction: Queryable,
   userId: string,
   { key, requestHash }: IdempotentRequest,
 ): Promise<unknown> {
-  const stored = await transaction
-    .selectFrom('idempotency_keys')
-    .select(['requestHash', 'response'])
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const stored = (await selectKey(transaction, { userId, key })).at(0);
   if (stored && stored.requestHash !== requestHash) {
     throw new ApiError(
       422,
@@ -25,14 +44,17 @@ export async function findStoredResponse(
 }
 
 /** Keys never expire: a late repeat must not recreate a deleted record. */
-export function buildResponseInsert(
+export async function storeResponse(
+  transaction: Queryable,
   userId: string,
-  { key, requestHash }: IdempotentRequest,
+  request: IdempotentRequest,
   response: object,
   now: Date,
-): RawBuilder<unknown> {
-  return sql`
-    insert into idempotency_keys ("userId", key, "requestHash", response, "createdAt")
-    values (${userId}, ${key}, ${requestHash}, ${JSON.stringify(response)}, ${now.toISOString()})
-  `;
+): Promise<void> {
+  await insertKey(transaction, {
+    ...request,
+    userId,
+    response: JSON.stringify(response),
+    createdAt: now.toISOString(),
+  });
 }

@@ -1,15 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
 import { Database, type Queryable } from '../db/database';
 import { lockUsers } from '../db/locks';
 import { insertMailJobs, type UserMail } from '../mail/mail-queue';
 import {
   buildAuditEvent,
-  buildAuditInsert,
+  insertAuditEvents,
   type AuditedChange,
   type AuditEvent,
 } from './audit';
-import { buildResponseInsert, findStoredResponse } from './idempotency';
+import { findStoredResponse, storeResponse } from './idempotency';
 import type { IdempotentRequest } from './request-context';
 
 /** A RequestContext satisfies this; so can a write made without a session. */
@@ -41,17 +40,13 @@ export class WriteService {
     operation: (write: Write) => Promise<Response>,
   ): Promise<Response> {
     const { user, idempotency, now } = context;
-    return this.database.transaction().execute(async transaction => {
-      await lockUsers(transaction, [user.id]);
-      if (idempotency) {
-        const stored = await findStoredResponse(
-          transaction,
-          user.id,
-          idempotency,
-        );
-        if (stored) {
-          return stored as Response;
-        }
+    return this.database.runTransaction(async transaction => {
+      const [, stored] = await Promise.all([
+        lockUsers(transaction, [user.id]),
+        idempotency && findStoredResponse(transaction, user.id, idempotency),
+      ]);
+      if (stored) {
+        return stored as Response;
       }
 
       const auditEvents: AuditEvent[] = [];
@@ -62,13 +57,12 @@ export class WriteService {
         enqueueMail: mail => mails.push(mail),
       });
 
-      await insertMailJobs(transaction, mails);
-      const auditInsert = buildAuditInsert(auditEvents, context);
-      // One statement, because round trips dominate the cost of a write.
-      const statement = idempotency
-        ? sql`with audit as (${auditInsert}) ${buildResponseInsert(user.id, idempotency, response, now)}`
-        : auditInsert;
-      await statement.execute(transaction);
+      await Promise.all([
+        insertMailJobs(transaction, mails),
+        insertAuditEvents(transaction, auditEvents, context),
+        idempotency &&
+          storeResponse(transaction, user.id, idempotency, response, now),
+      ]);
       return response;
     });
   }

@@ -52,7 +52,7 @@ export class AuthenticationService {
   private async loadSessionUsers(
     sessionIds: readonly string[],
   ): Promise<(SessionUser | undefined)[]> {
-    const users = await listSessionUsers(this.database, sessionIds);
+    const users = await listSessionUsers(this.database, { sessionIds });
     const usersBySessionId = new Map(users.map(user => [user.sessionId, user]));
     return sessionIds.map(sessionId => usersBySessionId.get(sessionId));
   }

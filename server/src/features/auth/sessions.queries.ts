@@ -1,6 +1,7 @@
 import type { Role } from '@wardtally/domain';
 import { matchAnyId } from '../../db/columns';
-import type { Queryable } from '../../db/database';
+import type { Database, Queryable } from '../../db/database';
+import { prepareQuery } from '../../db/prepared-query';
 
 export interface SessionUser {
   id: string;
@@ -23,11 +24,11 @@ export interface RefreshTokenSession {
   lastActiveAt: string;
 }
 
-export function listSessionUsers(
-  database: Queryable,
-  sessionIds: readonly string[],
-): Promise<SessionUser[]> {
-  return database
+export const listSessionUsers = prepareQuery<
+  { sessionIds: readonly string[] },
+  SessionUser
+>((database, bind) =>
+  database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('programs', 'programs.id', 'users.programId')
@@ -41,10 +42,9 @@ export function listSessionUsers(
       'sessions.id as sessionId',
       'sessions.lastActiveAt',
     ])
-    .where(matchAnyId('sessions.id', sessionIds))
-    .where('users.deactivatedAt', 'is', null)
-    .execute();
-}
+    .where(matchAnyId('sessions.id', bind('sessionIds')))
+    .where('users.deactivatedAt', 'is', null),
+);
 
 export function findSessionByTokenHash(
   database: Queryable,
@@ -68,14 +68,14 @@ export function findSessionByTokenHash(
 }
 
 export async function insertSession(
-  database: Queryable,
+  database: Database,
   userId: string,
   tokenHash: string,
   now: Date,
   deviceName?: string,
 ): Promise<string> {
   const timestamp = now.toISOString();
-  return database.transaction().execute(async transaction => {
+  return database.runTransaction(async transaction => {
     const { id: sessionId } = await transaction
       .insertInto('sessions')
       .values({
@@ -102,12 +102,12 @@ export async function insertSession(
  * lost) or a direct successor of that one. Resolves to false for any other.
  */
 export function rotateRefreshToken(
-  database: Queryable,
+  database: Database,
   { sessionId, tokenHash, parentHash }: RefreshTokenSession,
   nextTokenHash: string,
   now: Date,
 ): Promise<boolean> {
-  return database.transaction().execute(async transaction => {
+  return database.runTransaction(async transaction => {
     const { numUpdatedRows } = await transaction
       .updateTable('sessions')
       .set({ lastUsedTokenHash: tokenHash })

@@ -35,7 +35,7 @@ function persistChange(
 /** Stores and audits one trainee's changes, then recomputes their violations. */
 export async function saveHourChanges(
   write: Write,
-  { userId, entries, loadedFrom }: LoadedRuleContext,
+  { userId, entries, violations, loadedFrom }: LoadedRuleContext,
   verb: string,
   changes: readonly HourChange[],
 ): Promise<void> {
@@ -46,7 +46,6 @@ export async function saveHourChanges(
     return;
   }
   for (const change of effectiveChanges) {
-    await persistChange(write.transaction, change);
     write.recordChange({
       action: `hour_entry.${verb}`,
       recordId: change.before ? change.before.id : change.after.id,
@@ -59,16 +58,20 @@ export async function saveHourChanges(
   const oldEntries = effectiveChanges.flatMap(({ before }) => before ?? []);
   const newEntries = effectiveChanges.flatMap(({ after }) => after ?? []);
   const changedDates = [...oldEntries, ...newEntries].map(entry => entry.date);
-  await recomputeViolations(
-    write.transaction,
-    userId,
-    getDateBounds(changedDates),
-    {
-      from: loadedFrom,
-      entries: [
-        ...entries.filter(entry => !oldEntries.includes(entry)),
-        ...newEntries,
-      ],
-    },
-  );
+  await Promise.all([
+    ...effectiveChanges.map(change => persistChange(write.transaction, change)),
+    recomputeViolations(
+      write.transaction,
+      userId,
+      getDateBounds(changedDates),
+      {
+        from: loadedFrom,
+        entries: [
+          ...entries.filter(entry => !oldEntries.includes(entry)),
+          ...newEntries,
+        ],
+        violations,
+      },
+    ),
+  ]);
 }

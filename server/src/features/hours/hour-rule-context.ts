@@ -12,11 +12,14 @@ import {
   type RequestContext,
 } from '../../http/request-context';
 import { toLocalDateTime } from '../../time-zones';
-import { listEntriesById, listVisibleEntriesFrom } from './hours.queries';
+import { listViolationsFrom } from '../violations/violations.queries';
+import type { StoredViolation } from '../violations/violations.tables';
+import { listEntriesById, listVisibleEntries } from './hours.queries';
 
 export interface LoadedRuleContext extends HourRuleContext {
-  /** `entries` includes every counted entry from this date on. */
+  /** Every counted entry and every violation from this date on is loaded. */
   loadedFrom: string;
+  violations: readonly StoredViolation[];
 }
 
 /** Returns the device's date that a write of hours is validated against. */
@@ -39,12 +42,14 @@ export async function loadHourRuleContext(
   const lastVisibleDate = getVisibleRange(today).to;
   const loadedFrom = padByWindow(padByWindow(getEditableRange(today))).from;
 
-  const recentEntries = await listVisibleEntriesFrom(
-    transaction,
-    user.id,
-    loadedFrom,
-    lastVisibleDate,
-  );
+  const [recentEntries, violations] = await Promise.all([
+    listVisibleEntries(transaction, {
+      userId: user.id,
+      from: loadedFrom,
+      lastVisibleDate,
+    }),
+    listViolationsFrom(transaction, { userId: user.id, from: loadedFrom }),
+  ]);
   const missingIds = entryIds.filter(
     id => !recentEntries.some(entry => entry.id === id),
   );
@@ -56,6 +61,7 @@ export async function loadHourRuleContext(
     today,
     arrivalDate: getRequestDate(context),
     loadedFrom,
+    violations,
     // An error message must not disclose a shift beyond the visible range.
     entries: [
       ...otherEntries.filter(entry => entry.date <= lastVisibleDate),

@@ -1,8 +1,9 @@
 import type { DateRange, HourEntry } from '@wardtally/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import { matchAnyId } from '../../db/columns';
 import type { Queryable } from '../../db/database';
 import { assertIdUnused } from '../../db/new-ids';
+import { prepareQuery } from '../../db/prepared-query';
 import type { Tables } from '../../db/tables';
 
 interface EntryPageRequest extends DateRange {
@@ -10,13 +11,27 @@ interface EntryPageRequest extends DateRange {
   limit: number;
 }
 
+const ENTRY_COLUMNS = [
+  'id',
+  'userId',
+  'date',
+  'start',
+  'end',
+  'locationId',
+  'type',
+  'source',
+  'status',
+  'version',
+  'updatedAt',
+] as const;
+
 function selectEntries(
   database: Queryable,
-  userId: string,
+  userId: string | Expression<string>,
 ): SelectQueryBuilder<Tables, 'hour_entries', HourEntry> {
   return database
     .selectFrom('hour_entries')
-    .selectAll()
+    .select(ENTRY_COLUMNS)
     .where('userId', '=', userId)
     .orderBy('date')
     .orderBy('start')
@@ -50,19 +65,16 @@ export function listEntriesInRange(
 }
 
 /** Omits only the shifts that are scheduled after `lastVisibleDate`. */
-export function listVisibleEntriesFrom(
-  database: Queryable,
-  userId: string,
-  from: string,
-  lastVisibleDate: string,
-): Promise<HourEntry[]> {
-  return selectEntries(database, userId)
-    .where('date', '>=', from)
+export const listVisibleEntries = prepareQuery<
+  { userId: string; from: string; lastVisibleDate: string },
+  HourEntry
+>((database, bind) =>
+  selectEntries(database, bind('userId'))
+    .where('date', '>=', bind('from'))
     .where(eb =>
-      eb('status', '!=', 'scheduled').or('date', '<=', lastVisibleDate),
-    )
-    .execute();
-}
+      eb('status', '!=', 'scheduled').or('date', '<=', bind('lastVisibleDate')),
+    ),
+);
 
 export async function listEntriesById(
   database: Queryable,
@@ -75,17 +87,33 @@ export async function listEntriesById(
   return selectEntries(database, userId).where(matchAnyId('id', ids)).execute();
 }
 
+const insertEntryIfNew = prepareQuery<HourEntry>((database, bind) =>
+  database
+    .insertInto('hour_entries')
+    .values({
+      id: bind('id'),
+      userId: bind('userId'),
+      date: bind('date'),
+      start: bind('start'),
+      end: bind('end'),
+      locationId: bind('locationId'),
+      type: bind('type'),
+      source: bind('source'),
+      status: bind('status'),
+      version: bind('version'),
+      updatedAt: bind('updatedAt'),
+    })
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('id'),
+);
+
 export async function insertEntry(
   database: Queryable,
   entry: HourEntry,
 ): Promise<void> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('hour_entries')
-    .values(entry)
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .executeTakeFirstOrThrow();
+  const insertedRows = await insertEntryIfNew(database, entry);
   // Checked only on a conflict, which saves a query in the common case.
-  if (numInsertedOrUpdatedRows === 0n) {
+  if (insertedRows.length === 0) {
     await assertIdUnused(database, {
       table: 'hour_entries',
       id: entry.id,

@@ -67,8 +67,10 @@ export class HoursService {
   ): Promise<HourEntry> {
     return this.writes.runWrite(context, async write => {
       const { transaction } = write;
-      await getLocation(transaction, context.user.programId, input.locationId);
-      const rules = await loadHourRuleContext(transaction, context, []);
+      const [rules] = await Promise.all([
+        loadHourRuleContext(transaction, context, []),
+        getLocation(transaction, context.user.programId, input.locationId),
+      ]);
       const after = createHourEntry(input, rules);
       await saveHourChanges(write, rules, 'create', [{ after }]);
       return after;
@@ -82,8 +84,10 @@ export class HoursService {
   ): Promise<HourEntry> {
     return this.writes.runWrite(context, async write => {
       const { transaction } = write;
-      await getLocation(transaction, context.user.programId, update.locationId);
-      const rules = await loadHourRuleContext(transaction, context, [id]);
+      const [rules] = await Promise.all([
+        loadHourRuleContext(transaction, context, [id]),
+        getLocation(transaction, context.user.programId, update.locationId),
+      ]);
       const before = getHourEntry(id, rules);
       const after = updateHourEntry(before, update, rules);
       await saveHourChanges(write, rules, 'update', [{ before, after }]);

@@ -4,6 +4,7 @@ import {
   findViolationsInRange,
   getDateBounds,
   isSameViolation,
+  isViolationInRange,
   padByWindow,
   type DateRange,
   type DutyEntry,
@@ -11,13 +12,18 @@ import {
 } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
 import { listEntriesInRange } from '../hours/hours.queries';
-import { listViolationsInRange, replaceViolations } from './violations.queries';
+import {
+  deleteViolations,
+  listViolationsInRange,
+  upsertViolations,
+} from './violations.queries';
 import type { StoredViolation } from './violations.tables';
 
-/** Every counted entry of the user from the date `from` on. */
-interface PreloadedEntries {
+/** Every counted entry and stored violation of the user from the date `from` on. */
+interface PreloadedHours {
   from: string;
   entries: readonly DutyEntry[];
+  violations: readonly StoredViolation[];
 }
 
 /** Widens `range` until no stored violation crosses either of its ends. */
@@ -25,8 +31,14 @@ async function loadAffectedViolations(
   transaction: Queryable,
   userId: string,
   range: DateRange,
+  preloaded: PreloadedHours | undefined,
 ): Promise<{ range: DateRange; stored: StoredViolation[] }> {
-  const stored = await listViolationsInRange(transaction, userId, range);
+  const stored =
+    preloaded && preloaded.from <= range.from
+      ? preloaded.violations.filter(violation =>
+          isViolationInRange(violation, range),
+        )
+      : await listViolationsInRange(transaction, userId, range);
   const widenedRange = getDateBounds([
     range.from,
     range.to,
@@ -34,7 +46,7 @@ async function loadAffectedViolations(
   ]);
   return isDeepStrictEqual(widenedRange, range)
     ? { range, stored }
-    : loadAffectedViolations(transaction, userId, widenedRange);
+    : loadAffectedViolations(transaction, userId, widenedRange, preloaded);
 }
 
 /** A violation that still exists keeps its id. */
@@ -55,15 +67,6 @@ function assignIds(
   });
 }
 
-function excludeEqual(
-  violations: readonly StoredViolation[],
-  others: readonly StoredViolation[],
-): StoredViolation[] {
-  return violations.filter(
-    violation => !others.some(other => isDeepStrictEqual(violation, other)),
-  );
-}
-
 /**
  * Updates the stored violations after the entries dated in `changedRange` were
  * changed. The caller must hold the lock of `userId`.
@@ -72,12 +75,13 @@ export async function recomputeViolations(
   transaction: Queryable,
   userId: string,
   changedRange: DateRange,
-  preloaded?: PreloadedEntries,
+  preloaded?: PreloadedHours,
 ): Promise<void> {
   const { range, stored } = await loadAffectedViolations(
     transaction,
     userId,
     padByWindow(changedRange),
+    preloaded,
   );
   // The padding completes any shift that starts before `range`.
   const entryRange = padByWindow(range);
@@ -90,9 +94,14 @@ export async function recomputeViolations(
     stored,
     userId,
   );
-  await replaceViolations(
-    transaction,
-    excludeEqual(stored, current).map(violation => violation.id),
-    excludeEqual(current, stored),
+  const removedIds = stored
+    .map(violation => violation.id)
+    .filter(id => !current.some(violation => violation.id === id));
+  const changedViolations = current.filter(
+    violation => !stored.some(other => isDeepStrictEqual(violation, other)),
   );
+  await Promise.all([
+    deleteViolations(transaction, removedIds),
+    upsertViolations(transaction, changedViolations),
+  ]);
 }

@@ -1,6 +1,8 @@
 import type { DateRange } from '@wardtally/domain';
+import { sql } from 'kysely';
 import { matchAnyId } from '../../db/columns';
 import type { Queryable } from '../../db/database';
+import { prepareQuery } from '../../db/prepared-query';
 import type { StoredViolation } from './violations.tables';
 
 export function listViolationsBefore(
@@ -38,6 +40,26 @@ export function listViolationsInRange(
     .execute();
 }
 
+export const listViolationsFrom = prepareQuery<
+  { userId: string; from: string },
+  StoredViolation
+>((database, bind) =>
+  database
+    .selectFrom('violations')
+    .select([
+      'id',
+      'userId',
+      'rule',
+      'periodStart',
+      'periodEnd',
+      'measured',
+      'limit',
+      'entryIds',
+    ])
+    .where('userId', '=', bind('userId'))
+    .where('periodEnd', '>=', bind('from')),
+);
+
 export function listViolationsWithEntries(
   database: Queryable,
   userId: string,
@@ -51,18 +73,35 @@ export function listViolationsWithEntries(
     .execute();
 }
 
-export async function replaceViolations(
+export async function deleteViolations(
   database: Queryable,
-  removedIds: readonly string[],
-  added: readonly StoredViolation[],
+  ids: readonly string[],
 ): Promise<void> {
-  if (removedIds.length > 0) {
+  if (ids.length > 0) {
     await database
       .deleteFrom('violations')
-      .where(matchAnyId('id', removedIds))
+      .where(matchAnyId('id', ids))
       .execute();
   }
-  if (added.length > 0) {
-    await database.insertInto('violations').values(added).execute();
+}
+
+const upsertViolationsJson = prepareQuery<{ json: string }>(
+  (_database, bind) => sql`
+    insert into violations
+      (id, "userId", rule, "periodStart", "periodEnd", measured, "limit", "entryIds")
+    select id, "userId", rule, "periodStart", "periodEnd", measured, "limit", "entryIds"
+    from jsonb_populate_recordset(null::violations, ${bind('json')})
+    on conflict (id) do update set
+      "periodStart" = excluded."periodStart", "periodEnd" = excluded."periodEnd",
+      measured = excluded.measured, "limit" = excluded."limit", "entryIds" = excluded."entryIds"
+  `,
+);
+
+export async function upsertViolations(
+  database: Queryable,
+  violations: readonly StoredViolation[],
+): Promise<void> {
+  if (violations.length > 0) {
+    await upsertViolationsJson(database, { json: JSON.stringify(violations) });
   }
 }
