@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../config/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useOpenMenu } from '../hooks/useSideMenu';
+import { useOpenMenu } from '../hooks/useMenuContext';
 import type { StatusDisplay } from '../types/display';
 import IconButton from './IconButton';
 import ScreenHeader from './ScreenHeader';

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../config/theme';
@@ -19,6 +19,7 @@ export interface SideMenuProps {
   currentScreen: string | undefined;
   onSelect(name: ScreenName): void;
   onClose(): void;
+  onHidden(): void;
 }
 
 export default function SideMenu({
@@ -28,22 +29,9 @@ export default function SideMenu({
   currentScreen,
   onSelect,
   onClose,
+  onHidden,
 }: SideMenuProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const selectedScreen = useRef<ScreenName>(undefined);
-
-  function selectScreen(name: ScreenName): void {
-    selectedScreen.current = name;
-    onClose();
-  }
-
-  // Deferred until the menu is hidden, because leaving a form can open a dialog.
-  function reportSelection(): void {
-    if (selectedScreen.current) {
-      onSelect(selectedScreen.current);
-      selectedScreen.current = undefined;
-    }
-  }
 
   return (
     <Overlay
@@ -51,7 +39,7 @@ export default function SideMenu({
       label="Menu"
       placement="right"
       onClose={onClose}
-      onHidden={reportSelection}
+      onHidden={onHidden}
     >
       <View style={[styles.menu, { paddingTop: insets.top }]}>
         <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
@@ -89,7 +77,7 @@ export default function SideMenu({
                     key={link.name}
                     link={link}
                     isCurrent={link.name === currentScreen}
-                    onPress={() => selectScreen(link.name)}
+                    onPress={() => onSelect(link.name)}
                   />
                 ))}
               </Column>

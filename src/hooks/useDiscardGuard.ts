@@ -5,6 +5,7 @@ import {
 import { useRef, useState } from 'react';
 import type { DiscardDialogProps } from '../components/DiscardDialog';
 import { useAppNavigation } from './useAppNavigation';
+import { useIsMenuShown } from './useMenuContext';
 
 export interface DiscardGuard {
   dialogProps: DiscardDialogProps;
@@ -16,6 +17,7 @@ export interface DiscardGuard {
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const isMenuShown = useIsMenuShown();
   const isLeaving = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
@@ -28,7 +30,8 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
 
   return {
     dialogProps: {
-      isVisible: blockedAction !== undefined,
+      // iOS cannot present a dialog while the menu is closing.
+      isVisible: blockedAction !== undefined && !isMenuShown,
       onCancel: () => setBlockedAction(undefined),
       onConfirm() {
         setBlockedAction(undefined);

@@ -1,15 +1,17 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import type { Role } from '@wardtally/domain';
-import { createContext } from 'react';
+import { useCallback, useState } from 'react';
 import type { SideMenuProps } from '../components/SideMenu';
 import { listLinks } from '../config/screens';
 import type { RouteParams, ScreenName } from '../types/navigation';
 import type { MenuGroup, MenuSection } from '../types/screenDefinition';
-import { useDisclosure } from './useDisclosure';
-import { useRequiredContext } from './useRequiredContext';
 import { useSession } from './useSession';
 
-export const OpenMenuContext = createContext<(() => void) | null>(null);
+interface SideMenuState {
+  openMenu(): void;
+  isMenuShown: boolean;
+  menuProps: SideMenuProps;
+}
 
 const MENU_GROUPS: { group: MenuGroup; title?: string }[] = [
   { group: 'home' },
@@ -27,21 +29,20 @@ function listMenuSections(role: Role): MenuSection[] {
   })).filter(section => section.links.length > 0);
 }
 
-export function useOpenMenu(): () => void {
-  return useRequiredContext(OpenMenuContext, 'OpenMenuContext');
-}
-
 export function useSideMenu(
   navigation: NavigationContainerRefWithCurrent<RouteParams>,
-): { openMenu(): void; menuProps: SideMenuProps } {
+): SideMenuState {
   const { user } = useSession();
-  const menu = useDisclosure();
+  const [phase, setPhase] = useState<'open' | 'closing' | 'hidden'>('hidden');
+  const openMenu = useCallback(() => setPhase('open'), []);
+  const closeMenu = (): void => setPhase('closing');
   const currentScreen = navigation.isReady()
     ? navigation.getCurrentRoute()?.name
     : undefined;
 
   /** Puts the screen directly above Home, so that Back never retraces the menu. */
   function openScreen(name: ScreenName): void {
+    closeMenu();
     if (name !== currentScreen) {
       const home = {
         name: 'Home',
@@ -53,14 +54,17 @@ export function useSideMenu(
   }
 
   return {
-    openMenu: menu.open,
+    openMenu,
+    isMenuShown: phase !== 'hidden',
     menuProps: {
-      isVisible: menu.isOpen,
+      isVisible: phase === 'open',
       subtitle: `${user.fullName} · ${user.programName}`,
       sections: listMenuSections(user.role),
       currentScreen,
       onSelect: openScreen,
-      onClose: menu.close,
+      onClose: closeMenu,
+      onHidden: () =>
+        setPhase(current => (current === 'open' ? current : 'hidden')),
     },
   };
 }

@@ -5,14 +5,13 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import SideMenu from '../../components/SideMenu';
 import { listScreens } from '../../config/screens';
 import { useSession } from '../../hooks/useSession';
-import { OpenMenuContext, useSideMenu } from '../../hooks/useSideMenu';
 import { useSyncTriggers } from '../../hooks/useSyncTriggers';
 import type { RouteParams } from '../../types/navigation';
 import ReminderHost from './ReminderHost';
 import ScreenErrorScreen from './ScreenErrorScreen';
+import SideMenuHost from './SideMenuHost';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -27,12 +26,11 @@ function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
 export default function AppNavigator(): ReactElement {
   const { user } = useSession();
   const navigation = useNavigationContainerRef<RouteParams>();
-  const { openMenu, menuProps } = useSideMenu(navigation);
   const [isReady, setIsReady] = useState(false);
   useSyncTriggers();
 
   return (
-    <OpenMenuContext value={openMenu}>
+    <SideMenuHost navigation={navigation}>
       <NavigationContainer ref={navigation} onReady={() => setIsReady(true)}>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
@@ -48,7 +46,6 @@ export default function AppNavigator(): ReactElement {
           </ErrorBoundary>
         )}
       </NavigationContainer>
-      <SideMenu {...menuProps} />
-    </OpenMenuContext>
+    </SideMenuHost>
   );
 }
