@@ -10,12 +10,13 @@ import { Keyboard } from 'react-native';
 import { completeEvaluationKind } from '../../services/evaluations/evaluationOutboxKinds';
 import { buildRequest, findFailedItem } from '../../services/outbox/items';
 import type { OutboxItem } from '../../services/outbox/types';
-import { showErrorToast, showSubmitToast } from '../../services/toast';
+import { showErrorToast } from '../../services/toast';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useDisclosure, type Disclosure } from '../useDisclosure';
 import { useOutboxItems } from '../useOutboxItems';
 import { useSession } from '../useSession';
+import { useSubmitAndLeave } from '../useSubmitAndLeave';
 
 export interface AnswerEditor {
   answers: EvaluationAnswers;
@@ -32,7 +33,7 @@ export interface AnswerEditor {
 }
 
 export function useEvaluationAnswers(evaluation: Evaluation): AnswerEditor {
-  const { outbox, drafts } = useSession();
+  const { drafts } = useSession();
   const [answers, setAnswers] = useState(() =>
     pickValidAnswers(
       evaluation.questions,
@@ -42,6 +43,7 @@ export function useEvaluationAnswers(evaluation: Evaluation): AnswerEditor {
   const [hasDraftError, setHasDraftError] = useState(false);
   // Every change is stored as a draft, so leaving loses input only if that failed.
   const discardGuard = useDiscardGuard(hasDraftError);
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
   const [isReviewed, setIsReviewed] = useState(false);
   const confirmation = useDisclosure();
 
@@ -53,17 +55,16 @@ export function useEvaluationAnswers(evaluation: Evaluation): AnswerEditor {
   });
 
   const submit = useAsyncAction(async () => {
-    const outcome = await outbox.submitRequests([
-      buildRequest(completeEvaluationKind, [evaluation], {
-        ...evaluation,
-        answers,
-      }),
-    ]);
-    // The answers are queued, so a failure here must not keep the form open.
+    await submitAndLeave({
+      requests: [
+        buildRequest(completeEvaluationKind, [evaluation], {
+          ...evaluation,
+          answers,
+        }),
+      ],
+      sentMessage: 'Evaluation submitted',
+    });
     await drafts.deleteDraft(evaluation).catch(showErrorToast);
-    confirmation.close();
-    showSubmitToast(outcome, 'Evaluation submitted');
-    discardGuard.leaveScreen();
   }, confirmation.close);
 
   function setAnswer(

@@ -4,13 +4,13 @@ import { buildLocalRequest } from '../../services/evaluations/buildLocalRequest'
 import { requestEvaluationKind } from '../../services/evaluations/evaluationOutboxKinds';
 import { buildRequest, findFailedItem } from '../../services/outbox/items';
 import type { OutboxItem } from '../../services/outbox/types';
-import { showSubmitToast } from '../../services/toast';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOutboxItems } from '../useOutboxItems';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
+import { useSubmitAndLeave } from '../useSubmitAndLeave';
 import { useEvaluationList } from './useEvaluationList';
 import { useRequestFields, type RequestFields } from './useRequestFields';
 
@@ -29,7 +29,7 @@ export function useEvaluationRequest(
   catalog: Catalog,
   failedRequest: Evaluation | undefined,
 ): RequestEditor {
-  const { user, outbox, drafts } = useSession();
+  const { user, drafts } = useSession();
   const { createId } = useServices();
   const navigation = useAppNavigation();
   const [id] = useState(() => failedRequest?.id ?? createId());
@@ -37,6 +37,7 @@ export function useEvaluationRequest(
   const fields = useRequestFields(catalog, failedRequest);
   const { form, person, isEvaluator } = fields;
   const discardGuard = useDiscardGuard(fields.isDirty);
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
 
   const openEvaluations = useEvaluationList(isEvaluator ? 'todo' : 'requested')
     .rows.map(row => row.evaluation)
@@ -52,11 +53,11 @@ export function useEvaluationRequest(
   const duplicate = failedRequest ? undefined : findDuplicate();
 
   function showEvaluation(evaluation: Evaluation): void {
-    discardGuard.leaveScreen(() =>
-      isEvaluator
-        ? navigation.replace('CompleteEvaluation', { evaluation })
-        : navigation.popTo('Evaluations', { tab: 'requested' }),
-    );
+    if (isEvaluator) {
+      navigation.replace('CompleteEvaluation', { evaluation });
+    } else {
+      navigation.popTo('Evaluations', { tab: 'requested' });
+    }
   }
 
   async function sendRequest(evaluation: Evaluation): Promise<void> {
@@ -67,19 +68,17 @@ export function useEvaluationRequest(
     if (queuedAnswers && Object.keys(queuedAnswers).length > 0) {
       await drafts.saveDraft(evaluation, queuedAnswers);
     }
-    const outcome = await outbox.submitRequests([
-      buildRequest(requestEvaluationKind, [{ id }], evaluation),
-    ]);
-    if (!isEvaluator) {
-      showSubmitToast(outcome, 'Request sent');
-    }
-    showEvaluation(evaluation);
+    await submitAndLeave({
+      requests: [buildRequest(requestEvaluationKind, [{ id }], evaluation)],
+      sentMessage: isEvaluator ? undefined : 'Request sent',
+      navigate: () => showEvaluation(evaluation),
+    });
   }
 
   const submit = useAsyncAction(async () => {
     setIsSubmitted(true);
     if (duplicate) {
-      showEvaluation(duplicate);
+      discardGuard.leaveScreen(() => showEvaluation(duplicate));
     } else if (form && person) {
       await sendRequest(
         buildLocalRequest(user, { id, form, person, isEvaluator }),

@@ -1,21 +1,25 @@
 import type { Evaluation } from '@wardtally/domain';
 import { withdrawEvaluationKind } from '../../services/evaluations/evaluationOutboxKinds';
 import { buildRequest } from '../../services/outbox/items';
-import { showErrorToast, showSubmitToast } from '../../services/toast';
+import { showErrorToast } from '../../services/toast';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import type { DiscardGuard } from '../useDiscardGuard';
 import { useSession } from '../useSession';
+import { useSubmitAndLeave } from '../useSubmitAndLeave';
 
 export function useWithdrawEvaluation(
   evaluation: Evaluation,
-  onWithdrawn: () => void,
+  discardGuard: DiscardGuard,
 ): AsyncAction {
-  const { outbox, drafts } = useSession();
+  const { drafts } = useSession();
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
   return useAsyncAction(async () => {
-    const outcome = await outbox.submitRequests([
-      buildRequest(withdrawEvaluationKind, [evaluation], evaluation),
-    ]);
+    await submitAndLeave({
+      requests: [
+        buildRequest(withdrawEvaluationKind, [evaluation], evaluation),
+      ],
+      sentMessage: 'Evaluation deleted',
+    });
     await drafts.deleteDraft(evaluation).catch(showErrorToast);
-    showSubmitToast(outcome, 'Evaluation deleted');
-    onWithdrawn();
   });
 }

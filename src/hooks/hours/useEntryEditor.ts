@@ -20,16 +20,19 @@ import {
 import { forecastViolations } from '../../services/hours/forecastViolations';
 import { updateEntryKind } from '../../services/hours/hourOutboxKinds';
 import { buildDefaultFields } from '../../services/hours/shiftPresets';
-import { findFailedItem, isRejected } from '../../services/outbox/items';
+import {
+  findFailedItem,
+  hasVersionConflict,
+  isRejected,
+} from '../../services/outbox/items';
 import type { OutboxItem, OutboxRequest } from '../../services/outbox/types';
-import { showSubmitToast } from '../../services/toast';
 import type { HoursRoutes } from '../../types/hours';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOutboxItems } from '../useOutboxItems';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
-import { useVersionConflict } from '../useVersionConflict';
+import { useSubmitAndLeave } from '../useSubmitAndLeave';
 import type { HoursData } from './useHours';
 
 export type EditorCommand =
@@ -74,9 +77,8 @@ export function useEntryEditor(
   // Writes are based on the version that was opened, until the trainee has been
   // shown that the server does not hold it.
   const [openedEntry] = useState(savedEntry);
-  const conflict = useVersionConflict(failedItem);
-  const baseEntry =
-    conflict.isBaseStale || !savedEntry ? savedEntry : openedEntry;
+  const wasRejected = failedItem !== undefined && isRejected(failedItem);
+  const baseEntry = wasRejected || !savedEntry ? savedEntry : openedEntry;
 
   const [initialFields] = useState(() => {
     const row = hours.rows.find(({ entry }) => entry.id === entryId);
@@ -92,6 +94,7 @@ export function useEntryEditor(
   const discardGuard = useDiscardGuard(
     !hasSameHourFields(fields, initialFields),
   );
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
   const durationError = getDurationError(fields);
 
   function buildRequests(name: EditorCommand): OutboxRequest[] {
@@ -117,21 +120,17 @@ export function useEntryEditor(
     }
     const requests = buildRequests(name);
     if (requests.length > 0) {
-      showSubmitToast(
-        await outbox.submitRequests(requests),
-        SUCCESS_MESSAGES[name],
-      );
-    } else if (
-      failedItem?.kind === updateEntryKind.name &&
-      isRejected(failedItem)
-    ) {
+      await submitAndLeave({ requests, sentMessage: SUCCESS_MESSAGES[name] });
+      return;
+    }
+    if (wasRejected && failedItem.kind === updateEntryKind.name) {
       // The form was changed back to the saved values.
       await outbox.discardItem(failedItem.id);
     }
     discardGuard.leaveScreen();
   }
 
-  const command = useAsyncAction(runCommand, conflict.recordError);
+  const command = useAsyncAction(runCommand);
 
   return {
     fields,
@@ -143,7 +142,7 @@ export function useEntryEditor(
     locationError: form.formState.errors.locationId && 'Choose a location.',
     forecast: forecastViolations(entryId, fields, hours.entries),
     savedEntry,
-    hasConflict: conflict.hasConflict,
+    hasConflict: hasVersionConflict(failedItem),
     failedItem,
     command,
     discardGuard,

@@ -6,26 +6,26 @@ import {
 import { saveExplanationKind } from '../../services/hours/dutyOutboxKinds';
 import {
   buildRequest,
+  findFailedItem,
   getSyncState,
   isItemOfKind,
 } from '../../services/outbox/items';
-import { showSubmitToast } from '../../services/toast';
+import type { OutboxItem, OutboxRequest } from '../../services/outbox/types';
 import type { SyncState } from '../../types/sync';
 import { useOutboxItems } from '../useOutboxItems';
 import { useServices } from '../useServices';
-import { useSession } from '../useSession';
 
 export interface Explanation {
   text: string;
   syncState?: SyncState;
-  saveText(text: string): Promise<void>;
+  failedItem?: OutboxItem;
+  buildSaveRequest(text: string): OutboxRequest;
 }
 
 export function useExplanation(
   key: ViolationKey,
   storedViolations: readonly ViolationRecord[],
 ): Explanation {
-  const { outbox } = useSession();
   const { createId } = useServices();
   const items = useOutboxItems();
   const queuedItem = items
@@ -36,23 +36,20 @@ export function useExplanation(
     isSameViolation(violation, key),
   );
 
-  async function saveText(text: string): Promise<void> {
+  function buildSaveRequest(text: string): OutboxRequest {
     // Reusing the record id keeps successive edits in order.
     const records = queuedItem?.records ?? [{ id: createId() }];
-    const request = buildRequest(saveExplanationKind, records, {
+    return buildRequest(saveExplanationKind, records, {
       rule: key.rule,
       entryIds: key.entryIds,
       text,
     });
-    showSubmitToast(
-      await outbox.submitRequests([request]),
-      text ? 'Explanation saved' : 'Explanation removed',
-    );
   }
 
   return {
     text: queuedItem?.payload.text ?? stored?.explanation ?? '',
     syncState: queuedItem && getSyncState(items, queuedItem.records[0].id),
-    saveText,
+    failedItem: queuedItem && findFailedItem(items, queuedItem.records[0].id),
+    buildSaveRequest,
   };
 }

@@ -6,7 +6,8 @@ import {
   UNLISTED_SUPERVISOR,
 } from '../../services/observations/observationOptions';
 import { buildCreateRequest } from '../../services/observations/observationRequests';
-import { showSubmitToast } from '../../services/toast';
+import { findFailedItem } from '../../services/outbox/items';
+import type { OutboxItem } from '../../services/outbox/types';
 import type { SelectOption } from '../../types/display';
 import type {
   NewObservationParams,
@@ -14,8 +15,10 @@ import type {
 } from '../../types/observations';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
+import { useOutboxItems } from '../useOutboxItems';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
+import { useSubmitAndLeave } from '../useSubmitAndLeave';
 import { useObservations } from './useObservations';
 
 interface SelectBinding {
@@ -35,6 +38,7 @@ export interface ObservationSetup {
   epaField: SelectBinding;
   supervisorField: SelectBinding;
   isSupervisorUnlisted: boolean;
+  failedItem: OutboxItem | undefined;
   startHandOver(): void;
   sendRequest: AsyncAction;
   discardGuard: DiscardGuard;
@@ -45,7 +49,7 @@ export function useObservationSetup({
   defaults,
   onHandOver,
 }: ObservationSetupOptions): ObservationSetup {
-  const { outbox, user } = useSession();
+  const { user } = useSession();
   const { createId } = useServices();
   const history = useObservations().rows;
   const defaultSupervisorValue =
@@ -61,6 +65,7 @@ export function useObservationSetup({
   const discardGuard = useDiscardGuard(
     epaId !== defaults.epaId || supervisorValue !== defaultSupervisorValue,
   );
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
 
   const activeEpas = catalog.epas.filter(({ retired }) => !retired);
   const epa = activeEpas.find(({ id }) => id === epaId);
@@ -73,11 +78,10 @@ export function useObservationSetup({
   const sendRequest = useAsyncAction(async () => {
     setIsSubmitted(true);
     if (draft && supervisor) {
-      showSubmitToast(
-        await outbox.submitRequests([buildCreateRequest(draft, user)]),
-        `Request sent to ${supervisor.fullName}`,
-      );
-      discardGuard.leaveScreen();
+      await submitAndLeave({
+        requests: [buildCreateRequest(draft, user)],
+        sentMessage: `Request sent to ${supervisor.fullName}`,
+      });
     }
   });
 
@@ -95,6 +99,7 @@ export function useObservationSetup({
       onChange: setSupervisorValue,
     },
     isSupervisorUnlisted,
+    failedItem: findFailedItem(useOutboxItems(), observationId),
     startHandOver() {
       setIsSubmitted(true);
       if (draft) {

@@ -7,10 +7,9 @@ import {
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { buildCompleteRequest } from '../../services/observations/observationRequests';
-import { showSubmitToast } from '../../services/toast';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
-import { useSession } from '../useSession';
+import { useSubmitAndLeave } from '../useSubmitAndLeave';
 
 export interface RatingForm {
   form: UseFormReturn<
@@ -24,7 +23,6 @@ export interface RatingForm {
 
 /** The form in which a signed-in supervisor completes a request. */
 export function useRatingForm(observation: Observation): RatingForm {
-  const { outbox } = useSession();
   const form = useForm({
     resolver: zodResolver(observationRatingSchema),
     defaultValues: { comment: '' },
@@ -32,17 +30,15 @@ export function useRatingForm(observation: Observation): RatingForm {
   const discardGuard = useDiscardGuard(
     Object.keys(form.formState.dirtyFields).length > 0,
   );
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
 
   const submit = useAsyncAction(() =>
-    form.handleSubmit(async rating => {
-      showSubmitToast(
-        await outbox.submitRequests([
-          buildCompleteRequest(observation, rating),
-        ]),
-        'Rating submitted',
-      );
-      discardGuard.leaveScreen();
-    })(),
+    form.handleSubmit(rating =>
+      submitAndLeave({
+        requests: [buildCompleteRequest(observation, rating)],
+        sentMessage: 'Rating submitted',
+      }),
+    )(),
   );
   return { form, submit, discardGuard };
 }

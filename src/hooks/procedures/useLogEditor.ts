@@ -5,8 +5,7 @@ import type {
   ProcedureLogInput,
 } from '@wardtally/domain';
 import { useState } from 'react';
-import { CATALOG_QUERY_KEY } from '../../services/catalog';
-import { isRejected } from '../../services/outbox/items';
+import { hasVersionConflict, isRejected } from '../../services/outbox/items';
 import {
   buildDraftFromLog,
   buildNewDraft,
@@ -18,14 +17,13 @@ import {
   buildLogContext,
   buildLogRequest,
 } from '../../services/procedures/logRequests';
-import { showSubmitToast } from '../../services/toast';
 import type { LogDraft, LogPreset } from '../../types/procedures';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
-import { useVersionConflict } from '../useVersionConflict';
+import { useSubmitAndLeave } from '../useSubmitAndLeave';
 import type { LogDetail } from './useLogDetail';
 import { useRecentLogs } from './useLogOverview';
 
@@ -55,7 +53,7 @@ export function useLogEditor({
   detail,
   preset,
 }: LogEditorOptions): LogEditor {
-  const { outbox, queryClient, user } = useSession();
+  const { outbox, user } = useSession();
   const { createId } = useServices();
   const navigation = useAppNavigation();
   const recentLogs = useRecentLogs();
@@ -68,7 +66,7 @@ export function useLogEditor({
       preset ?? { locationId: recentLogs.at(0)?.locationId },
     ),
   );
-  const conflict = useVersionConflict(failedItem);
+  const wasRejected = failedItem !== undefined && isRejected(failedItem);
 
   // The form follows the latest log until the first change. From then on it is
   // based on that version, until the trainee has been shown a conflict.
@@ -78,10 +76,10 @@ export function useLogEditor({
   }>();
   const draft =
     edit?.draft ?? (log ? buildDraftFromLog(catalog, log) : newDraft);
-  const baseLog =
-    edit && savedLog && !conflict.isBaseStale ? edit.baseLog : savedLog;
+  const baseLog = edit && savedLog && !wasRejected ? edit.baseLog : savedLog;
   const isDirty = edit !== undefined;
   const discardGuard = useDiscardGuard(isDirty);
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
   const fieldSet = log
     ? { version: log.fieldsVersion, fields: log.fieldDefinitions }
     : getCurrentFieldSet(catalog);
@@ -94,14 +92,18 @@ export function useLogEditor({
       context,
     );
     if (request) {
-      showSubmitToast(
-        await outbox.submitRequests([request]),
-        `Sent to ${context.observer.fullName}`,
-      );
-    } else if (failedItem && isRejected(failedItem)) {
+      await submitAndLeave({
+        requests: [request],
+        sentMessage: `Sent to ${context.observer.fullName}`,
+        navigate: log ? undefined : openLogList,
+      });
+      return;
+    }
+    if (wasRejected) {
       // The form was changed back to the saved values.
       await outbox.discardItem(failedItem.id);
     }
+    discardGuard.leaveScreen();
   }
 
   function openLogList(): void {
@@ -111,17 +113,10 @@ export function useLogEditor({
     });
   }
 
-  async function submitDraft(): Promise<void> {
+  const submit = useAsyncAction(async () => {
     if (validation.input) {
       await saveInput(validation.input);
-      discardGuard.leaveScreen(log ? navigation.goBack : openLogList);
     }
-  }
-
-  const submit = useAsyncAction(submitDraft, error => {
-    conflict.recordError(error);
-    // The form may have offered a choice from a stale catalog.
-    queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY });
   });
 
   return {
@@ -134,7 +129,7 @@ export function useLogEditor({
     definitions: fieldSet.fields,
     recentLogs,
     validation,
-    hasConflict: conflict.hasConflict,
+    hasConflict: hasVersionConflict(failedItem),
     submit,
     discardGuard,
   };

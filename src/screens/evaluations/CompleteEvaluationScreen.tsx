@@ -31,7 +31,7 @@ export default function CompleteEvaluationScreen(): ReactElement {
   return (
     <Screen title="Evaluation">
       <ScrollBody>
-        {failedItem && !submit.isPending && (
+        {failedItem && (
           <FailedItemNotice
             item={failedItem}
             onResolved={() => discardGuard.leaveScreen()}
@@ -52,7 +52,7 @@ export default function CompleteEvaluationScreen(): ReactElement {
           <WithdrawEvaluationSection
             evaluation={evaluation}
             isDisabled={failedItem !== undefined}
-            onWithdrawn={() => discardGuard.leaveScreen()}
+            discardGuard={discardGuard}
           />
         )}
       </ScrollBody>

@@ -45,7 +45,7 @@ export default function RequestEvaluationForm({
   return (
     <>
       <ScrollBody>
-        {failedItem && !submit.isPending && (
+        {failedItem && (
           <FailedItemNotice
             item={failedItem}
             onResolved={() => discardGuard.leaveScreen()}

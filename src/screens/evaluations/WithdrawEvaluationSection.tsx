@@ -4,24 +4,22 @@ import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import { useWithdrawEvaluation } from '../../hooks/evaluations/useWithdrawEvaluation';
+import type { DiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
 interface WithdrawEvaluationSectionProps {
   evaluation: Evaluation;
   isDisabled: boolean;
-  onWithdrawn(): void;
+  discardGuard: DiscardGuard;
 }
 
 export default function WithdrawEvaluationSection({
   evaluation,
   isDisabled,
-  onWithdrawn,
+  discardGuard,
 }: WithdrawEvaluationSectionProps): ReactElement {
   const dialog = useDisclosure();
-  const withdraw = useWithdrawEvaluation(evaluation, () => {
-    dialog.close();
-    onWithdrawn();
-  });
+  const withdraw = useWithdrawEvaluation(evaluation, discardGuard);
   return (
     <>
       <Button

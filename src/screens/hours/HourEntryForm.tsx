@@ -43,7 +43,9 @@ export default function HourEntryForm({
   const [presets] = useState(() => listShiftPresets(hours.entries, catalog));
 
   const conflictingId =
-    command.error instanceof ApiError ? command.error.conflictingId : undefined;
+    command.error instanceof ApiError
+      ? command.error.conflictingId
+      : failedItem?.failure?.conflictingId;
   const conflictingEntry = hours.entries.find(
     entry =>
       entry.id === conflictingId && isDateEditable(entry.date, hours.today),
@@ -52,7 +54,7 @@ export default function HourEntryForm({
   return (
     <>
       <ScrollBody>
-        {failedItem && !command.isPending && (
+        {failedItem && (
           <FailedItemNotice
             item={failedItem}
             onResolved={() => discardGuard.leaveScreen()}
@@ -95,18 +97,17 @@ export default function HourEntryForm({
         )}
       </ScrollBody>
       <ScreenFooter>
-        <ErrorNotice error={command.error}>
-          {conflictingEntry && (
-            <Button
-              label="Open that shift"
-              variant="secondary"
-              isCompact
-              onPress={() =>
-                navigation.push('HourEntry', { entryId: conflictingEntry.id })
-              }
-            />
-          )}
-        </ErrorNotice>
+        <ErrorNotice error={command.error} />
+        {conflictingEntry && (
+          <Button
+            label="Open that shift"
+            variant="secondary"
+            isCompact
+            onPress={() =>
+              navigation.push('HourEntry', { entryId: conflictingEntry.id })
+            }
+          />
+        )}
         <ButtonRow>
           <Button
             label="Save"

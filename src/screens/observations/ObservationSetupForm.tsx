@@ -14,15 +14,22 @@ import {
   useObservationSetup,
   type ObservationSetupOptions,
 } from '../../hooks/observations/useObservationSetup';
+import FailedItemNotice from '../settings/FailedItemNotice';
 
 export default function ObservationSetupForm(
   options: ObservationSetupOptions,
 ): ReactElement {
   const setup = useObservationSetup(options);
-  const { sendRequest, isSupervisorUnlisted } = setup;
+  const { sendRequest, isSupervisorUnlisted, failedItem, discardGuard } = setup;
   return (
     <>
       <ScrollBody>
+        {failedItem && (
+          <FailedItemNotice
+            item={failedItem}
+            onResolved={() => discardGuard.leaveScreen()}
+          />
+        )}
         <SelectField label="Activity" {...setup.epaField} />
         <SelectField
           label="Supervisor"
@@ -65,7 +72,7 @@ export default function ObservationSetupForm(
           />
         </ButtonRow>
       </ScreenFooter>
-      <DiscardDialog {...setup.discardGuard.dialogProps} />
+      <DiscardDialog {...discardGuard.dialogProps} />
     </>
   );
 }

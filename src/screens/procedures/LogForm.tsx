@@ -48,7 +48,7 @@ export default function LogForm(props: LogEditorOptions): ReactElement {
   return (
     <>
       <ScrollBody>
-        {failedItem && !submit.isPending && (
+        {failedItem && (
           <FailedItemNotice
             item={failedItem}
             onResolved={() => discardGuard.leaveScreen()}

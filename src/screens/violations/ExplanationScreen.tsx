@@ -15,6 +15,8 @@ import { useHours } from '../../hooks/hours/useHours';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSubmitAndLeave } from '../../hooks/useSubmitAndLeave';
+import FailedItemNotice from '../settings/FailedItemNotice';
 
 export default function ExplanationScreen(): ReactElement {
   const key = useRouteParams<'ViolationExplanation'>();
@@ -28,16 +30,25 @@ export default function ExplanationScreen(): ReactElement {
     resolver: zodResolver(violationExplanationSchema.pick({ text: true })),
   });
   const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const submitAndLeave = useSubmitAndLeave(discardGuard);
   const save = useAsyncAction(() =>
-    form.handleSubmit(async ({ text }) => {
-      await explanation.saveText(text);
-      discardGuard.leaveScreen();
-    })(),
+    form.handleSubmit(({ text }) =>
+      submitAndLeave({
+        requests: [explanation.buildSaveRequest(text)],
+        sentMessage: text ? 'Explanation saved' : 'Explanation removed',
+      }),
+    )(),
   );
 
   return (
     <Screen title="Explanation">
       <ScrollBody>
+        {explanation.failedItem && (
+          <FailedItemNotice
+            item={explanation.failedItem}
+            onResolved={() => discardGuard.leaveScreen()}
+          />
+        )}
         <FormTextField
           control={form.control}
           name="text"

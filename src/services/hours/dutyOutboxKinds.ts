@@ -50,4 +50,8 @@ export const saveExplanationKind: OutboxKind<
     title: `Explanation: ${DUTY_RULE_LABELS[rule]}`,
     detail: text || 'Removed',
   }),
+  getEditRoute: ({ payload: { rule, entryIds } }) => ({
+    name: 'ViolationExplanation',
+    params: { rule, entryIds },
+  }),
 };

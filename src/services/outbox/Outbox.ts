@@ -10,9 +10,14 @@ import {
 } from './items';
 import { OutboxSender, type SenderDependencies } from './OutboxSender';
 import type { OutboxState, OutboxStore } from './OutboxStore';
-import type { OutboxItem, OutboxRequest, SubmitOutcome } from './types';
+import type {
+  OutboxItem,
+  OutboxRequest,
+  SubmitOutcome,
+  SubmitResponse,
+} from './types';
 
-/** How long a form stays open for the server's response. */
+/** A later response is shown only on the record's row and in Settings. */
 const RESPONSE_TIMEOUT_MS = 800;
 
 function listSupersededItems(
@@ -40,33 +45,72 @@ export class Outbox {
   }
 
   /**
-   * Queues `requests` atomically, replacing any rejected items of the same
-   * records, and waits briefly for the server. If the first request is rejected
-   * in that time, throws its ApiError so that the open form can show it.
+   * Stores `requests` atomically, replacing any rejected items of the same
+   * records, and starts sending them.
+   */
+  async enqueueRequests(
+    requests: readonly OutboxRequest[],
+  ): Promise<OutboxItem[]> {
+    let newItems: OutboxItem[] = [];
+    await this.store.updateItems(items => {
+      const nextPosition = (items.at(-1)?.position ?? 0) + 1;
+      newItems = requests.map((request, index) => ({
+        ...request,
+        id: this.dependencies.createId(),
+        position: nextPosition + index,
+        timeZone: getDeviceTimeZone(),
+        createdAt: new Date().toISOString(),
+        serverErrorCount: 0,
+        failure: null,
+      }));
+      return { removed: listSupersededItems(items, requests), saved: newItems };
+    });
+    this.syncNow();
+    return newItems;
+  }
+
+  /** Waits up to RESPONSE_TIMEOUT_MS for the server to answer `newItems`. */
+  async waitForResponse(
+    newItems: readonly OutboxItem[],
+  ): Promise<SubmitResponse> {
+    const itemIds = newItems.map(item => item.id);
+    await this.waitWhileResponseExpected(itemIds);
+
+    const items = this.store.getItems();
+    const firstItem = items.find(item => item.id === itemIds[0]);
+    if (firstItem?.failure && isRejected(firstItem)) {
+      const { failure } = firstItem;
+      const error = ApiError.fromBody(failure.status, failure);
+      return { outcome: 'failed', rejection: { item: firstItem, error } };
+    }
+    const records = newItems.flatMap(item => item.records);
+    if (records.some(({ id }) => findFailedItem(items, id))) {
+      return { outcome: 'failed' };
+    }
+    const isQueued = items.some(item => itemIds.includes(item.id));
+    return { outcome: isQueued ? 'queued' : 'sent' };
+  }
+
+  /**
+   * For a screen that stays open and so keeps the input itself. If the first
+   * request is rejected at once, discards it and throws its ApiError.
    */
   async submitRequests(
     requests: readonly OutboxRequest[],
   ): Promise<SubmitOutcome> {
     const isCorrection =
       listSupersededItems(this.store.getItems(), requests).length > 0;
-    const itemIds = await this.enqueueRequests(requests);
-    this.syncNow();
-    await this.waitForResponses(itemIds);
-
-    const items = this.store.getItems();
-    const firstItem = items.find(item => item.id === itemIds[0]);
-    if (firstItem?.failure && isRejected(firstItem)) {
-      // A correction replaced stored input, so it must stay stored itself.
-      if (!isCorrection) {
-        await this.discardItem(firstItem.id);
-      }
-      throw ApiError.fromBody(firstItem.failure.status, firstItem.failure);
+    const { outcome, rejection } = await this.waitForResponse(
+      await this.enqueueRequests(requests),
+    );
+    if (!rejection) {
+      return outcome;
     }
-    const records = requests.flatMap(request => request.records);
-    if (records.some(({ id }) => findFailedItem(items, id))) {
-      return 'failed';
+    // A correction replaced stored input, so it must stay stored itself.
+    if (!isCorrection) {
+      await this.discardItem(rejection.item.id);
     }
-    return items.some(item => itemIds.includes(item.id)) ? 'queued' : 'sent';
+    throw rejection.error;
   }
 
   syncNow(): Promise<void> {
@@ -93,28 +137,6 @@ export class Outbox {
     this.sender.stop();
   }
 
-  private async enqueueRequests(
-    requests: readonly OutboxRequest[],
-  ): Promise<string[]> {
-    const itemIds = requests.map(() => this.dependencies.createId());
-    await this.store.updateItems(items => {
-      const nextPosition = (items.at(-1)?.position ?? 0) + 1;
-      return {
-        removed: listSupersededItems(items, requests),
-        saved: requests.map((request, index) => ({
-          ...request,
-          id: itemIds[index],
-          position: nextPosition + index,
-          timeZone: getDeviceTimeZone(),
-          createdAt: new Date().toISOString(),
-          serverErrorCount: 0,
-          failure: null,
-        })),
-      };
-    });
-    return itemIds;
-  }
-
   private isResponseExpected(itemIds: readonly string[]): boolean {
     const { items, retryError } = this.state.getState();
     const blockedItems = listBlockedItems(items);
@@ -126,7 +148,9 @@ export class Outbox {
     );
   }
 
-  private async waitForResponses(itemIds: readonly string[]): Promise<void> {
+  private async waitWhileResponseExpected(
+    itemIds: readonly string[],
+  ): Promise<void> {
     if (!this.isResponseExpected(itemIds)) {
       return;
     }

@@ -3,6 +3,7 @@ import { ApiError, MINUTE_MS, SECOND_MS } from '@wardtally/domain';
 import type { Api } from '../api';
 import type { WriteMetadata } from '../api/types';
 import { settleActiveFetches } from '../cache/queryClient';
+import { CATALOG_QUERY_KEY } from '../catalog';
 import { toError } from '../errors';
 import { findNextItem, rebaseItems } from './items';
 import { getOutboxKind } from './kinds';
@@ -146,6 +147,10 @@ export class OutboxSender {
     }
     await this.store.patchItem(item.id, {
       failure: { ...error.toBody(), status: error.status },
+    });
+    // The form may have offered a choice from a stale catalog.
+    this.dependencies.queryClient.invalidateQueries({
+      queryKey: CATALOG_QUERY_KEY,
     });
   }
 

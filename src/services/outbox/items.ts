@@ -1,5 +1,5 @@
 // Pure functions over outbox items, which are always in sending order.
-import type { RecordVersion } from '@wardtally/domain';
+import { VERSION_CONFLICT, type RecordVersion } from '@wardtally/domain';
 import type { SyncState } from '../../types/sync';
 import type { OutboxItem, OutboxKind, OutboxRequest } from './types';
 
@@ -31,6 +31,11 @@ export function isItemOfKind<Payload, Result>(
  */
 export function isRejected({ failure }: OutboxItem): boolean {
   return failure !== null && failure.status < 500;
+}
+
+/** True if the item was rejected because its record was changed elsewhere. */
+export function hasVersionConflict(item: OutboxItem | undefined): boolean {
+  return item?.failure?.code === VERSION_CONFLICT;
 }
 
 export function hasRecord(item: OutboxRequest, recordId: string): boolean {

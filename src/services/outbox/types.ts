@@ -1,5 +1,10 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import type { Catalog, ErrorBody, RecordVersion } from '@wardtally/domain';
+import type {
+  ApiError,
+  Catalog,
+  ErrorBody,
+  RecordVersion,
+} from '@wardtally/domain';
 import type { RouteTarget } from '../../types/navigation';
 import type { Api } from '../api';
 import type { WriteMetadata } from '../api/types';
@@ -66,3 +71,9 @@ export interface OutboxKind<Payload = unknown, Result = unknown> {
  * `failed`: it is stored, but it or an item before it needs attention.
  */
 export type SubmitOutcome = 'sent' | 'queued' | 'failed';
+
+export interface SubmitResponse {
+  outcome: SubmitOutcome;
+  /** Set if the server rejected the first of the submitted items. */
+  rejection?: { item: OutboxItem; error: ApiError };
+}
