@@ -1,3 +1,4 @@
+import { addCoordinator } from './commands/add-coordinator';
 import { checkSettings } from './commands/check-settings';
 import { createProgram } from './commands/create-program';
 import { describeError } from './commands/describe-error';
@@ -7,7 +8,8 @@ const USAGE = `Usage:
   npm start
   npm run check-settings -- [--email <address>]
   npm run create-program -- --name <name> --time-zone <IANA zone>
-    --coordinator <email> [--department <name>] [--location <name>]...`;
+    --coordinator <email> [--department <name>] [--location <name>]...
+  npm run add-coordinator -- --program <name or id> --coordinator <email>`;
 
 async function runCommand(argv: string[]): Promise<void> {
   if (argv.includes('--help')) {
@@ -21,6 +23,8 @@ async function runCommand(argv: string[]): Promise<void> {
       return checkSettings(args);
     case 'create-program':
       return createProgram(args);
+    case 'add-coordinator':
+      return addCoordinator(args);
     default:
       throw new Error(`Unknown command "${commandName}".\n${USAGE}`);
   }

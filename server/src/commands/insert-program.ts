@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@wardtally/domain';
 import type { DirectoryAccount } from '../adapters/directory';
 import type { Queryable } from '../db/database';
 import {
@@ -27,7 +28,10 @@ export async function insertProgram(
     .values({ programId, name: program.departmentName })
     .returning('id')
     .executeTakeFirstOrThrow();
-  for (const name of new Set(program.locationNames)) {
+  const uniqueNames = new Map(
+    program.locationNames.map(name => [normalizeSearchText(name), name]),
+  );
+  for (const name of uniqueNames.values()) {
     await transaction
       .insertInto('locations')
       .values({ programId, departmentId, name })

@@ -87,3 +87,24 @@ describe('create-program', () => {
     expect(output).toContain('--coordinator: is required');
   });
 });
+
+describe('add-coordinator', () => {
+  it('adds a person from the directory to a program', async () => {
+    const first = await slapd.addPerson();
+    await deployment.runScript('create-program', [
+      ...buildProgramArgs(first.email),
+      '--name=Urology',
+    ]);
+    const { email } = await slapd.addPerson({ cn: 'Ada Moss' });
+
+    const result = await deployment.runScript('add-coordinator', [
+      '--program=urology',
+      `--coordinator=${email}`,
+    ]);
+
+    expect(result).toMatchObject({
+      exitCode: 0,
+      output: expect.stringContaining('Ada Moss is a coordinator'),
+    });
+  });
+});

@@ -9,68 +9,16 @@ import {
   type EnrolmentResult,
   type Membership,
   type MembershipUpdate,
-  type ProgramMember,
 } from '@wardtally/domain';
 import { Directory, type DirectoryAccount } from '../../adapters/directory';
 import { Database } from '../../db/database';
 import type { RequestContext } from '../../http/request-context';
-import { WriteService, type Write } from '../../http/write.service';
-import { deleteUserSessions } from '../auth/sessions.queries';
-import { findActiveUser } from '../auth/users.queries';
-import {
-  findMemberByDirectoryId,
-  insertMember,
-  lockDirectoryAccounts,
-  reactivateMember,
-  type Enrolment,
-} from './enrolment.queries';
+import { WriteService } from '../../http/write.service';
+import { enrolAccount } from './enrol-account';
+import { lockDirectoryAccounts } from './enrolment.queries';
 import { lockProgramSetup } from './lock-program-setup';
-import {
-  assertDepartmentAssignable,
-  recordMemberChange,
-} from './member-changes';
+import { assertDepartmentAssignable } from './member-changes';
 import { getDirectoryId, getMembership } from './memberships.queries';
-
-function toProgramMember({
-  id,
-  fullName,
-  email,
-  role,
-}: Membership): ProgramMember {
-  return { id, fullName, email, role };
-}
-
-/** The caller holds the lock of `account`. */
-async function enrolAccount(
-  write: Write,
-  account: DirectoryAccount,
-  enrolment: Enrolment,
-): Promise<Omit<EnrolmentResult, 'email'>> {
-  const { transaction } = write;
-  const inserted = await insertMember(transaction, account, enrolment);
-  if (inserted) {
-    recordMemberChange(write, 'add', { after: inserted });
-    return { outcome: 'added', member: toProgramMember(inserted) };
-  }
-
-  const before = await findMemberByDirectoryId(
-    transaction,
-    enrolment.programId,
-    account.directoryId,
-  );
-  if (before && !before.deactivatedAt) {
-    return { outcome: 'already_member', member: toProgramMember(before) };
-  }
-  if (!before || (await findActiveUser(transaction, account.directoryId))) {
-    return { outcome: 'in_another_program' };
-  }
-
-  // A session from before the deactivation must not become valid again.
-  await deleteUserSessions(transaction, before.id);
-  const after = await reactivateMember(transaction, account, enrolment);
-  recordMemberChange(write, 'reactivate', { before, after });
-  return { outcome: 'reactivated', member: toProgramMember(after) };
-}
 
 /** Returns the normalized address, or undefined unless `text` has exactly one. */
 function parseEmail(text: string): string | undefined {

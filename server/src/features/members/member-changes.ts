@@ -1,10 +1,14 @@
 import { assertCatalogEntryActive, type Membership } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
 import type { Write } from '../../http/write.service';
+import { deleteUserSessions } from '../auth/sessions.queries';
 import { getDepartment } from '../catalog/catalog.queries';
+import { updateMembership } from './memberships.queries';
+
+export type AuditedWrite = Pick<Write, 'transaction' | 'recordChange'>;
 
 export function recordMemberChange(
-  write: Write,
+  write: AuditedWrite,
   verb: string,
   change: { before?: Membership; after: Membership },
 ): void {
@@ -15,6 +19,26 @@ export function recordMemberChange(
     ownerId: change.after.id,
     fields: ['role', 'homeDepartmentId', 'deactivatedAt'],
   });
+}
+
+export async function saveMembership(
+  write: AuditedWrite,
+  before: Membership,
+  changes: Partial<Membership>,
+): Promise<Membership> {
+  const { transaction } = write;
+  const after = { ...before, ...changes, version: before.version + 1 };
+  // Ending a session also makes the device drop what it cached for the old role.
+  if (after.deactivatedAt || after.role !== before.role) {
+    // Sessions before the user, which is the lock order of updateLastActiveAt.
+    await deleteUserSessions(transaction, after.id);
+  }
+  await updateMembership(transaction, after);
+  recordMemberChange(write, after.deactivatedAt ? 'deactivate' : 'update', {
+    before,
+    after,
+  });
+  return after;
 }
 
 export async function assertDepartmentAssignable(

@@ -84,6 +84,18 @@ export async function countActiveMembers(
   return count;
 }
 
+export function listActiveCoordinators(
+  database: Queryable,
+  programId: string,
+): Promise<{ id: string; directoryId: string }[]> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'directoryId'])
+    .where(eb => eb.and({ programId, role: 'coordinator' }))
+    .where('deactivatedAt', 'is', null)
+    .execute();
+}
+
 export async function updateMembership(
   database: Queryable,
   { id, role, homeDepartmentId, deactivatedAt, version }: Membership,

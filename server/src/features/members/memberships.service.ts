@@ -11,21 +11,17 @@ import {
   type RecordVersion,
 } from '@wardtally/domain';
 import { z } from 'zod';
+import { Directory } from '../../adapters/directory';
 import { Database, type Queryable } from '../../db/database';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import type { RequestContext } from '../../http/request-context';
 import { WriteService, type Write } from '../../http/write.service';
-import { deleteUserSessions } from '../auth/sessions.queries';
 import { lockProgramSetup } from './lock-program-setup';
+import { assertDepartmentAssignable, saveMembership } from './member-changes';
 import {
-  assertDepartmentAssignable,
-  recordMemberChange,
-} from './member-changes';
-import {
-  countActiveMembers,
   getMembership,
+  listActiveCoordinators,
   listMembershipsAfter,
-  updateMembership,
 } from './memberships.queries';
 
 const PAGE_SIZE = 250;
@@ -43,35 +39,30 @@ async function lockActiveMembership(
   return membership;
 }
 
+/** `departedIds` are coordinators who can no longer sign in. */
 async function saveMembershipChange(
   write: Write,
   programId: string,
   before: Membership,
   changes: Partial<Membership>,
+  departedIds: readonly string[],
 ): Promise<Membership> {
-  const { transaction } = write;
-  const after = { ...before, ...changes, version: before.version + 1 };
-  const coordinatorCount = await countActiveMembers(transaction, programId, {
-    role: 'coordinator',
-  });
-  assertCoordinatorRemains(before, after, coordinatorCount);
-  // Ending a session also makes the device drop what it cached for the old role.
-  if (after.deactivatedAt || after.role !== before.role) {
-    // Sessions before the user, which is the lock order of updateLastActiveAt.
-    await deleteUserSessions(transaction, after.id);
-  }
-  await updateMembership(transaction, after);
-  recordMemberChange(write, after.deactivatedAt ? 'deactivate' : 'update', {
-    before,
-    after,
-  });
-  return after;
+  const coordinators = await listActiveCoordinators(
+    write.transaction,
+    programId,
+  );
+  const coordinatorCount = coordinators.filter(
+    ({ id }) => !departedIds.includes(id),
+  ).length;
+  assertCoordinatorRemains(before, { ...before, ...changes }, coordinatorCount);
+  return saveMembership(write, before, changes);
 }
 
 @Injectable()
 export class MembershipsService {
   constructor(
     private readonly database: Database,
+    private readonly directory: Directory,
     private readonly writes: WriteService,
   ) {}
 
@@ -91,12 +82,16 @@ export class MembershipsService {
     return getMembership(this.database, user.programId, id);
   }
 
-  updateMembership(
+  async updateMembership(
     context: RequestContext,
     id: string,
     { role, homeDepartmentId, version }: MembershipUpdate,
   ): Promise<Membership> {
     const { programId } = context.user;
+    const departedIds =
+      role === 'coordinator'
+        ? []
+        : await this.listDepartedCoordinatorIds(context, id);
     return this.writes.runWrite(context, async write => {
       const { transaction } = write;
       const before = await lockActiveMembership(transaction, context, {
@@ -114,26 +109,62 @@ export class MembershipsService {
         programId,
         homeDepartmentId,
       );
-      return saveMembershipChange(write, programId, before, {
-        role,
-        homeDepartmentId,
-      });
+      return saveMembershipChange(
+        write,
+        programId,
+        before,
+        {
+          role,
+          homeDepartmentId,
+        },
+        departedIds,
+      );
     });
   }
 
-  deactivateMembership(
+  async deactivateMembership(
     context: RequestContext,
     record: RecordVersion,
   ): Promise<Membership> {
+    const departedIds = await this.listDepartedCoordinatorIds(
+      context,
+      record.id,
+    );
     return this.writes.runWrite(context, async write => {
       const before = await lockActiveMembership(
         write.transaction,
         context,
         record,
       );
-      return saveMembershipChange(write, context.user.programId, before, {
-        deactivatedAt: context.now.toISOString(),
-      });
+      return saveMembershipChange(
+        write,
+        context.user.programId,
+        before,
+        {
+          deactivatedAt: context.now.toISOString(),
+        },
+        departedIds,
+      );
     });
+  }
+
+  /** Only a coordinator who removes themselves depends on the others. */
+  private async listDepartedCoordinatorIds(
+    { user }: RequestContext,
+    removedId: string,
+  ): Promise<string[]> {
+    if (removedId !== user.id) {
+      return [];
+    }
+    const departedIds: string[] = [];
+    for (const { id, directoryId } of await listActiveCoordinators(
+      this.database,
+      user.programId,
+    )) {
+      if (id !== user.id && !(await this.directory.findById(directoryId))) {
+        departedIds.push(id);
+      }
+    }
+    return departedIds;
   }
 }
