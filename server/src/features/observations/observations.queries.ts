@@ -121,6 +121,7 @@ export function getSupervisedObservation(
     .executeTakeFirstOrThrow(() => createNotFoundError('observation'));
 }
 
+/** After a change of role, a supervisor can still dispute but no longer rate. */
 export function findActiveSupervisor(
   database: Queryable,
   observationId: string,
@@ -132,6 +133,13 @@ export function findActiveSupervisor(
     .select(['users.id', 'programs.timeZone as programTimeZone'])
     .where('observations.id', '=', observationId)
     .where('users.deactivatedAt', 'is', null)
+    .where(eb =>
+      eb('users.role', '=', 'faculty').or(
+        'observations.mode',
+        '=',
+        'on_device',
+      ),
+    )
     .executeTakeFirst();
 }
 
