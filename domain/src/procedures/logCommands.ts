@@ -123,6 +123,16 @@ export function createProcedureLog(
   };
 }
 
+/** A log keeps its department when its location is moved to another. */
+export function getCreditedDepartmentId(
+  location: ProcedureLogContext['location'],
+  savedLog: ProcedureLog | undefined,
+): string {
+  return savedLog?.locationId === location.id
+    ? savedLog.departmentId
+    : location.departmentId;
+}
+
 /** Edits or resubmits. Returns `log` itself if it is pending and unchanged. */
 export function updateProcedureLog(
   log: ProcedureLog,
@@ -151,7 +161,7 @@ export function updateProcedureLog(
     ...log,
     ...input,
     observerName: context.observer.fullName,
-    departmentId: context.location.departmentId,
+    departmentId: getCreditedDepartmentId(context.location, log),
     status: 'pending',
     rejectReason: null,
     version: log.version + 1,

@@ -1,8 +1,9 @@
-import type {
-  Catalog,
-  LocalDateTime,
-  LogField,
-  ProcedureLog,
+import {
+  getCreditedDepartmentId,
+  type Catalog,
+  type LocalDateTime,
+  type LogField,
+  type ProcedureLog,
 } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import { listLocationOptions } from '../../services/catalog';
@@ -20,6 +21,7 @@ import ProgramLogFields from './ProgramLogFields';
 
 interface LogDraftFieldsProps {
   draft: LogDraft;
+  savedLog: ProcedureLog | undefined;
   catalog: Catalog;
   definitions: readonly LogField[];
   recentLogs: readonly ProcedureLog[];
@@ -30,6 +32,7 @@ interface LogDraftFieldsProps {
 
 export default function LogDraftFields({
   draft,
+  savedLog,
   catalog,
   definitions,
   recentLogs,
@@ -38,7 +41,9 @@ export default function LogDraftFields({
   onChange,
 }: LogDraftFieldsProps): ReactElement {
   const locations = listLocationOptions(catalog, draft.locationId);
-  const location = locations.find(({ value }) => value === draft.locationId);
+  const location = catalog.locations.find(({ id }) => id === draft.locationId);
+  const departmentId = location && getCreditedDepartmentId(location, savedLog);
+  const department = catalog.departments.find(({ id }) => id === departmentId);
   const procedures = listProcedureOptions(
     catalog,
     draft.locationId,
@@ -67,7 +72,7 @@ export default function LogDraftFields({
         label="Location"
         options={sortRecentFirst(locations, recentLogs, 'locationId')}
         value={draft.locationId}
-        hint={location && `Counts toward ${location.description}.`}
+        hint={department && `Counts toward ${department.name}.`}
         onChange={changeLocation}
       />
       <SelectField

@@ -76,6 +76,7 @@ export default function LogForm(props: LogEditorOptions): ReactElement {
         )}
         <LogDraftFields
           draft={draft}
+          savedLog={savedLog}
           catalog={catalog}
           definitions={editor.definitions}
           recentLogs={recentLogs}
