@@ -1,4 +1,9 @@
-import type { Department, Location, ProgramMember } from '@wardtally/domain';
+import {
+  normalizeSearchText,
+  type Department,
+  type Location,
+  type ProgramMember,
+} from '@wardtally/domain';
 import { createRowError, quoteCell } from './errors';
 import { splitWords, toLookupKey } from './words';
 
@@ -91,13 +96,19 @@ export function createLocationResolver(
       return {
         id,
         qualifiedName,
+        exactNames: [name, qualifiedName].map(normalizeSearchText),
         keys: [name, qualifiedName].map(toLookupKey),
       };
     });
 
   const findLocations = memoizeSearch(text => {
     const key = toLookupKey(text);
-    return candidates.filter(({ keys }) => keys.includes(key));
+    const matches = candidates.filter(({ keys }) => keys.includes(key));
+    // A key ignores punctuation, which can be all that tells two locations apart.
+    const exactMatches = matches.filter(({ exactNames }) =>
+      exactNames.includes(normalizeSearchText(text)),
+    );
+    return exactMatches.length > 0 ? exactMatches : matches;
   });
 
   function resolveId(text: string): string {
@@ -109,7 +120,7 @@ export function createLocationResolver(
     }
     if (matches.length > 1) {
       throw createRowError(
-        `Location ${quoteCell(text)} is in more than one department. Write it like ${quoteCell(matches[0].qualifiedName)}.`,
+        `Location ${quoteCell(text)} matches more than one location. Write it like ${quoteCell(matches[0].qualifiedName)}.`,
       );
     }
     return matches[0].id;

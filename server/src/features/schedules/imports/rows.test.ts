@@ -110,7 +110,7 @@ describe('a location in two departments', () => {
 
   it('is refused without its department', async () => {
     expect((await previewLocation('ICU')).problems[0].message).toContain(
-      'more than one department',
+      'more than one location',
     );
   });
 

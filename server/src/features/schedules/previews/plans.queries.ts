@@ -7,7 +7,7 @@ import type {
 import { matchAnyId } from '../../../db/columns';
 import type { Queryable } from '../../../db/database';
 
-export function listPeopleById(
+export function listActiveResidents(
   database: Queryable,
   programId: string,
   userIds: readonly string[],
@@ -17,6 +17,8 @@ export function listPeopleById(
     .select(['id', 'fullName'])
     .where('programId', '=', programId)
     .where(matchAnyId('id', userIds))
+    .where('role', '=', 'gme')
+    .where('deactivatedAt', 'is', null)
     .orderBy('fullName')
     .orderBy('id')
     .execute();

@@ -17,7 +17,7 @@ import type { EntryChange } from '../shifts/shift-changes';
 import {
   getPublishedByEntryId,
   listEntriesOfUsers,
-  listPeopleById,
+  listActiveResidents,
 } from './plans.queries';
 
 export interface TraineePlan extends SchedulePlan {
@@ -45,7 +45,7 @@ export async function loadPlans(
   );
   const paddedRange = padByWindow(range);
 
-  const trainees = await listPeopleById(database, user.programId, userIds);
+  const trainees = await listActiveResidents(database, user.programId, userIds);
   const publishedByEntryId = await getPublishedByEntryId(
     database,
     userIds,

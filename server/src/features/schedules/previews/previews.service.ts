@@ -17,7 +17,6 @@ import { lockUsers } from '../../../db/locks';
 import type { RequestContext } from '../../../http/request-context';
 import { WriteService } from '../../../http/write.service';
 import { getLocation } from '../../catalog/catalog.queries';
-import { listActiveMembers } from '../../members/members.queries';
 import { ShiftTimeConverter } from '../shift-time-converter';
 import { saveShiftChanges } from '../shifts/shift-changes';
 import { getShift } from '../shifts/shifts.queries';
@@ -30,6 +29,7 @@ import {
   listEntryChanges,
   loadPlans,
 } from './plans';
+import { listActiveResidents } from './plans.queries';
 import {
   deleteDraft,
   deleteExpiredDrafts,
@@ -89,10 +89,12 @@ export class SchedulePreviewsService {
   ): Promise<SchedulePreview> {
     const { programId, programTimeZone } = context.user;
     await getLocation(this.database, programId, pattern.locationId);
-    const members = await listActiveMembers(this.database, programId);
-    const traineeIds = new Set(
-      members.filter(({ role }) => role === 'gme').map(({ id }) => id),
+    const residents = await listActiveResidents(
+      this.database,
+      programId,
+      pattern.userIds,
     );
+    const traineeIds = new Set(residents.map(({ id }) => id));
     if (!pattern.userIds.every(id => traineeIds.has(id))) {
       throw createNotFoundError('trainee');
     }
@@ -111,6 +113,16 @@ export class SchedulePreviewsService {
     await getLocation(this.database, programId, edit.locationId);
     const entry = await getShift(this.database, programId, id);
     assertShiftChangeable(entry, edit.version);
+    const residents = await listActiveResidents(this.database, programId, [
+      entry.userId,
+    ]);
+    if (residents.length === 0) {
+      throw new ApiError(
+        422,
+        'former_trainee',
+        'This person is no longer a resident or fellow. Their shift can only be withdrawn.',
+      );
+    }
     const fields = new ShiftTimeConverter(programTimeZone).toHourFields(edit);
     return this.createPreview(context, {
       source: 'form',
