@@ -29,6 +29,7 @@ export async function hasDuplicateEvaluation(
     questionSetId,
     evaluatorId,
     subjectId,
+    requesterId,
     assignmentId,
     dueAt,
   }: EvaluationRow,
@@ -37,11 +38,14 @@ export async function hasDuplicateEvaluation(
     .selectFrom('evaluations')
     .select('id')
     .where(eb => eb.and({ formId, evaluatorId, subjectId }));
+  // A trainee's request is replaced only by another of their own.
+  const requesterIds =
+    requesterId === subjectId ? [subjectId] : [subjectId, evaluatorId];
   const query = assignmentId
     ? pairQuery.where('assignmentId', 'is not', null).where('dueAt', '=', dueAt)
-    : pairQuery.where(eb =>
-        eb.and({ questionSetId, requesterId: subjectId, status: 'assigned' }),
-      );
+    : pairQuery
+        .where(eb => eb.and({ questionSetId, status: 'assigned' }))
+        .where('requesterId', 'in', requesterIds);
   return (await query.executeTakeFirst()) !== undefined;
 }
 
