@@ -44,3 +44,10 @@ export function toInstant(
     .toJSDate()
     .toISOString();
 }
+
+/** Intl reads an abbreviation such as CET as a region, but PostgreSQL as a fixed offset. */
+export function toPostgresTimeZone(timeZone: string): string {
+  return timeZone.includes('/')
+    ? timeZone
+    : new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+}

@@ -6,6 +6,7 @@ const BASE_LETTERS: Record<string, string> = {
   ø: 'o',
   ß: 'ss',
   æ: 'ae',
+  œ: 'oe',
   '’': "'",
 };
 
@@ -15,7 +16,7 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[đıłøßæ’]/g, letter => BASE_LETTERS[letter])
+    .replace(/[đıłøßæœ’]/g, letter => BASE_LETTERS[letter])
     .trim();
 }
 

@@ -35,28 +35,13 @@ export type ProgramReportQuery = z.infer<typeof programReportQuerySchema>;
 
 const MAX_NAME_LENGTH = 60;
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const TRANSLITERATIONS: Record<string, string | undefined> = {
-  æ: 'ae',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  ß: 'ss',
-};
-
 /** Builds an ASCII file name without an extension. */
 export function buildReportBaseName(
   kind: ReportKind,
   { from, to }: DateRange,
   traineeName = '',
 ): string {
-  const nameWords = Array.from(
-    normalizeSearchText(traineeName),
-    letter => TRANSLITERATIONS[letter] ?? letter,
-  )
-    .join('')
+  const nameWords = normalizeSearchText(traineeName)
     .slice(0, MAX_NAME_LENGTH)
     .match(/[a-z0-9]+/g);
   return [kind, ...(nameWords ?? []), from, 'to', to].join('-');

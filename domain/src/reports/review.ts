@@ -67,6 +67,9 @@ const reviewActivitySchema = z.object({
   code: z.string(),
   title: z.string(),
   observationCount: z.int(),
+  onDeviceCount: z
+    .int()
+    .describe('How many of them were recorded on the trainee’s device.'),
   points: z
     .array(
       z.object({
@@ -169,13 +172,31 @@ export function summarizeObservedActivities(
   const latestByEpa = new Map(
     observations.map(observation => [observation.epaId, observation]),
   );
+  const onDeviceRatings = observations.filter(
+    ({ mode, disputedAt }) => mode === 'on_device' && disputedAt === null,
+  );
   const activities = [...latestByEpa.values()].flatMap(
     ({ epaId, epaCode, epaTitle }) =>
       progress
         .filter(item => item.epaId === epaId)
-        .map(item => ({ ...item, code: epaCode, title: epaTitle })),
+        .map(item => ({
+          ...item,
+          code: epaCode,
+          title: epaTitle,
+          onDeviceCount: onDeviceRatings.filter(
+            rating => rating.epaId === epaId,
+          ).length,
+        })),
   );
   return sortByEpaCode(activities);
+}
+
+export function describeOnDeviceRatings({
+  onDeviceCount,
+}: ReviewActivity): string | undefined {
+  return onDeviceCount > 0
+    ? `${onDeviceCount} recorded on the trainee’s device`
+    : undefined;
 }
 
 export function countReviewEvaluations({

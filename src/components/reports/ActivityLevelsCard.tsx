@@ -1,4 +1,5 @@
 import {
+  describeOnDeviceRatings,
   formatCount,
   listComparableEpaPoints,
   type ReviewActivity,
@@ -21,7 +22,13 @@ function ActivityLevelsCard({
     <Card>
       <ListRow
         title={title}
-        subtitle={`${code} · ${formatCount(observationCount, 'observation')}`}
+        subtitle={[
+          code,
+          formatCount(observationCount, 'observation'),
+          describeOnDeviceRatings(activity),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
       />
       <AppText variant="label" color={colors.brand}>
         Latest: {points[points.length - 1].levelLabel}

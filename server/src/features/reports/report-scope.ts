@@ -9,7 +9,11 @@ import {
   getRequestDate,
   type RequestContext,
 } from '../../http/request-context';
-import { toInstant, toLocalDateTime } from '../../time-zones';
+import {
+  toInstant,
+  toLocalDateTime,
+  toPostgresTimeZone,
+} from '../../time-zones';
 
 /** The program and dates that a report covers. */
 export interface ReportScope {
@@ -62,5 +66,5 @@ export function selectLocalTimestamp(
   column: string,
   { timeZone }: ReportScope,
 ): RawBuilder<string> {
-  return sql`to_char(${sql.ref(column)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
+  return sql`to_char(${sql.ref(column)} at time zone ${toPostgresTimeZone(timeZone)}, 'YYYY-MM-DD HH24:MI')`;
 }

@@ -1,4 +1,5 @@
 import {
+  describeOnDeviceRatings,
   formatCount,
   listComparableEpaPoints,
   MAX_EPA_PROGRESS_POINTS,
@@ -91,7 +92,10 @@ function drawActivity(
   const details = [
     `Latest: ${levelLabel} (${level} of ${levelCount})`,
     `${formatCount(activity.observationCount, 'observation')}, last on ${formatDate(observedAt, timeZone)}`,
-  ].join('\n');
+    describeOnDeviceRatings(activity),
+  ]
+    .filter(Boolean)
+    .join('\n');
   const textHeight =
     measureTextHeight(pdf, title, 'label', TEXT_WIDTH) +
     measureTextHeight(pdf, details, 'body', TEXT_WIDTH);

@@ -31,7 +31,7 @@ function drawFooters(pdf: Pdf, { trainee, range }: Packet): void {
     const box = { width: CONTENT_WIDTH, height: 14 };
     applyTextStyle(pdf, 'caption')
       .text(
-        `${trainee.fullName} · ${formatPeriod(range.from, range.to)} · Confidential`,
+        `Confidential · ${formatPeriod(range.from, range.to)} · ${trainee.fullName}`,
         MARGIN,
         y,
         {
