@@ -1,9 +1,22 @@
 import { generateKeyPairSync, hash, randomBytes, sign } from 'node:crypto';
 import { cose, isoCBOR } from '@simplewebauthn/server/helpers';
+import type {
+  PasskeyCreationOptions,
+  PasskeyRequestOptions,
+} from '@wardtally/domain';
 
 const USER_PRESENT = 0x01;
 const USER_VERIFIED = 0x04;
 const HAS_CREDENTIAL = 0x40;
+
+type CborValue = Parameters<typeof isoCBOR.encode>[0];
+
+interface EncodedCredential {
+  id: string;
+  rawId: string;
+  type: 'public-key';
+  response: Record<string, string>;
+}
 
 /** One ES256 passkey. Like a synced one on a phone, its counter stays at 0. */
 export class SoftwareAuthenticator {
@@ -13,7 +26,7 @@ export class SoftwareAuthenticator {
 
   private keyPair = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 
-  createPasskey({ rp, challenge }) {
+  createPasskey({ rp, challenge }: PasskeyCreationOptions): EncodedCredential {
     const aaguid = Buffer.alloc(16);
     const authenticatorData = Buffer.concat([
       this.buildAuthenticatorData(rp.id, HAS_CREDENTIAL),
@@ -23,7 +36,7 @@ export class SoftwareAuthenticator {
       this.encodePublicKey(),
     ]);
     const attestationObject = isoCBOR.encode(
-      new Map([
+      new Map<string, CborValue>([
         ['fmt', 'none'],
         ['attStmt', new Map()],
         ['authData', new Uint8Array(authenticatorData)],
@@ -35,7 +48,7 @@ export class SoftwareAuthenticator {
     });
   }
 
-  getAssertion({ rpId, challenge }) {
+  getAssertion({ rpId, challenge }: PasskeyRequestOptions): EncodedCredential {
     const authenticatorData = this.buildAuthenticatorData(rpId);
     const clientDataJSON = this.buildClientData('webauthn.get', challenge);
     const signedData = Buffer.concat([
@@ -49,7 +62,7 @@ export class SoftwareAuthenticator {
     });
   }
 
-  private buildAuthenticatorData(rpId, extraFlags = 0) {
+  private buildAuthenticatorData(rpId: string, extraFlags = 0): Buffer {
     const flags =
       USER_PRESENT + (this.verifiesUser ? USER_VERIFIED : 0) + extraFlags;
     const signatureCounter = Buffer.alloc(4);
@@ -60,13 +73,15 @@ export class SoftwareAuthenticator {
     ]);
   }
 
-  private buildClientData(type, challenge) {
+  private buildClientData(type: string, challenge: string): Buffer {
     return Buffer.from(
       JSON.stringify({ type, challenge, origin: this.origin }),
     );
   }
 
-  private buildCredential(responseBytes) {
+  private buildCredential(
+    responseBytes: Record<string, Uint8Array>,
+  ): EncodedCredential {
     const id = this.credentialId.toString('base64url');
     const response = Object.fromEntries(
       Object.entries(responseBytes).map(([name, bytes]) => [
@@ -77,10 +92,10 @@ export class SoftwareAuthenticator {
     return { id, rawId: id, type: 'public-key', response };
   }
 
-  private encodePublicKey() {
-    const { x, y } = this.keyPair.publicKey.export({ format: 'jwk' });
+  private encodePublicKey(): Uint8Array {
+    const { x = '', y = '' } = this.keyPair.publicKey.export({ format: 'jwk' });
     return isoCBOR.encode(
-      new Map([
+      new Map<number, CborValue>([
         [cose.COSEKEYS.kty, cose.COSEKTY.EC2],
         [cose.COSEKEYS.alg, cose.COSEALG.ES256],
         [cose.COSEKEYS.crv, cose.COSECRV.P256],
@@ -89,20 +104,4 @@ export class SoftwareAuthenticator {
       ]),
     );
   }
-}
-
-export async function createAttestation(user, authenticator) {
-  const { body: options } = await user.api.post('/api/passkeys/options');
-  return authenticator.createPasskey(options);
-}
-
-export function postAttestation(user, attestation) {
-  return user.api.post('/api/passkeys', { deviceName: 'iPhone', attestation });
-}
-
-export async function addPasskey(
-  user,
-  authenticator = new SoftwareAuthenticator(),
-) {
-  return postAttestation(user, await createAttestation(user, authenticator));
 }

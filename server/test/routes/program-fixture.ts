@@ -3,11 +3,8 @@ import { expect } from 'vitest';
 import { insertProcedures } from '../../../dev/database/procedureRecords';
 import { NOW, TODAY } from '../fake-clock';
 import { buildEntryBody, insertScheduledShift } from '../hour-entries';
-import {
-  addPasskey,
-  createAttestation,
-  SoftwareAuthenticator,
-} from '../software-authenticator';
+import { addPasskey, createAttestation } from '../passkeys';
+import { SoftwareAuthenticator } from '../software-authenticator';
 
 /** One program with a person of each role and a record of each kind. */
 export class ProgramFixture {

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardtally/domain';
 import { beforeEach, expect, it } from 'vitest';
-import { addPasskey } from '../../../test/software-authenticator';
+import { addPasskey } from '../../../test/passkeys';
 import { setUpTestServer } from '../../../test/test-server';
 
 const server = setUpTestServer();

@@ -3,8 +3,8 @@ import {
   addPasskey,
   createAttestation,
   postAttestation,
-  SoftwareAuthenticator,
-} from '../../../test/software-authenticator';
+} from '../../../test/passkeys';
+import { SoftwareAuthenticator } from '../../../test/software-authenticator';
 import { NOW } from '../../../test/fake-clock';
 import { setUpTestServer } from '../../../test/test-server';
 

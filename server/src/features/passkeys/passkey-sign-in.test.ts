@@ -2,10 +2,8 @@ import { MINUTE_MS } from '@wardtally/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createApiClient } from '../../../test/api-client';
 import { NOW } from '../../../test/fake-clock';
-import {
-  addPasskey,
-  SoftwareAuthenticator,
-} from '../../../test/software-authenticator';
+import { addPasskey } from '../../../test/passkeys';
+import { SoftwareAuthenticator } from '../../../test/software-authenticator';
 import { setUpTestServer } from '../../../test/test-server';
 
 const FINGERPRINT = Array(32).fill('FB').join(':');
