@@ -12,6 +12,7 @@ import {
   type ReportKind,
   type ReportRangeQuery,
   type ReportTrainee,
+  type SheetReportKind,
 } from '@wardtally/domain';
 import { Database } from '../../db/database';
 import {
@@ -27,7 +28,7 @@ import {
   getTrainee,
   listTrainees,
 } from './queries/trainees.queries';
-import { createReportScope } from './report-scope';
+import { createReportScope, type ReportScope } from './report-scope';
 import { buildLogSheet } from './sheets/log-sheet';
 import { buildProgramSheet } from './sheets/program-sheet';
 import { TraineesService } from './trainees.service';
@@ -45,6 +46,13 @@ interface Export extends Omit<ExportedFile, 'baseName'> {
   trainee: ReportTrainee | undefined;
 }
 
+interface SheetRequest extends Pick<
+  ProgramReportQuery,
+  'format' | 'traineeId'
+> {
+  kind: SheetReportKind;
+}
+
 @Injectable()
 export class ExportsService {
   constructor(
@@ -53,56 +61,27 @@ export class ExportsService {
     private readonly trainees: TraineesService,
   ) {}
 
-  async exportProgramReport(
+  exportProgramReport(
     context: RequestContext,
     kind: ProgramReportKind,
     { format, traineeId, ...rangeQuery }: ProgramReportQuery,
   ): Promise<ExportedFile> {
     const scope = createReportScope(context, rangeQuery);
-    const { programId, range } = scope;
-    const trainee = traineeId
-      ? await getTrainee(this.database, programId, traineeId)
-      : undefined;
-    const trainees = trainee
-      ? [trainee]
-      : await listTrainees(this.database, programId);
-    const sheet = buildProgramSheet(this.database, scope, kind, trainees);
-    const content = await writeSheet(sheet, format);
-    return this.recordExport(context, {
-      kind,
-      range,
-      trainee,
-      format,
-      content,
-    });
+    return this.exportSheet(context, scope, { kind, format, traineeId });
   }
 
-  async exportOwnReport(
+  exportOwnReport(
     context: RequestContext,
     kind: OwnReportKind,
     { format, ...rangeQuery }: OwnReportQuery,
   ): Promise<ExportedFile> {
-    const requestedScope = createReportScope(context, rangeQuery);
-    const lastVisibleDate = getVisibleRange(requestedScope.today).to;
-    const range = truncateRange(requestedScope.range, lastVisibleDate);
-    const scope = { ...requestedScope, range };
-    const trainee = await getTrainee(
-      this.database,
-      scope.programId,
-      context.user.id,
+    const scope = createReportScope(context, rangeQuery);
+    const range = truncateRange(scope.range, getVisibleRange(scope.today).to);
+    return this.exportSheet(
+      context,
+      { ...scope, range },
+      { kind, format, traineeId: context.user.id },
     );
-    const sheet =
-      kind === 'procedure-logs'
-        ? buildLogSheet(await listOwnLogs(this.database, scope, trainee.id))
-        : buildProgramSheet(this.database, scope, kind, [trainee]);
-    const content = await writeSheet(sheet, format);
-    return this.recordExport(context, {
-      kind,
-      range,
-      trainee,
-      format,
-      content,
-    });
   }
 
   async exportPacket(
@@ -123,6 +102,33 @@ export class ExportsService {
       range: review.range,
       trainee: review.trainee,
       format: 'pdf',
+      content,
+    });
+  }
+
+  private async exportSheet(
+    context: RequestContext,
+    scope: ReportScope,
+    { kind, format, traineeId }: SheetRequest,
+  ): Promise<ExportedFile> {
+    const { database } = this;
+    const { programId, range } = scope;
+    const trainee = traineeId
+      ? await getTrainee(database, programId, traineeId)
+      : undefined;
+    const trainees = trainee
+      ? [trainee]
+      : await listTrainees(database, programId);
+    const sheet =
+      kind === 'procedure-logs'
+        ? buildLogSheet(await listOwnLogs(database, scope, context.user.id))
+        : buildProgramSheet(database, scope, kind, trainees);
+    const content = await writeSheet(sheet, format);
+    return this.recordExport(context, {
+      kind,
+      range,
+      trainee,
+      format,
       content,
     });
   }
