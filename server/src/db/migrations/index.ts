@@ -10,6 +10,7 @@ import * as passkeys from './0008-passkeys';
 import * as leaveAndExplanations from './0009-leave-and-explanations';
 import * as setup from './0010-setup';
 import * as reports from './0011-reports';
+import * as historyIndexes from './0012-history-indexes';
 
 /** Applied in key order. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '0009-leave-and-explanations': leaveAndExplanations,
   '0010-setup': setup,
   '0011-reports': reports,
+  '0012-history-indexes': historyIndexes,
 };
