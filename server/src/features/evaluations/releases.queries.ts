@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Evaluation, EvaluationRelease } from '@wardtally/domain';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { matchAnyId } from '../../db/columns';
 import type { Queryable } from '../../db/database';
 import type { Reader } from './evaluation-reads.queries';
+
+// The predicate of a partial index, which "released is false" would not match.
+const IS_UNRELEASED = sql<SqlBool>`audience = 'faculty' and status = 'completed' and not released`;
 
 interface ReleasePageRequest {
   subjectId?: string;
@@ -77,15 +80,8 @@ export function listUnreleasedResponses(
     .selectFrom('evaluations')
     .distinctOn('evaluatorId')
     .select(['id', 'answers'])
-    .where(eb =>
-      eb.and({
-        subjectId,
-        questionSetId,
-        audience: 'faculty',
-        status: 'completed',
-        released: false,
-      }),
-    )
+    .where(eb => eb.and({ subjectId, questionSetId }))
+    .where(IS_UNRELEASED)
     .orderBy('evaluatorId')
     .orderBy('completedAt')
     .execute();
