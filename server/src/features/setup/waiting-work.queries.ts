@@ -12,31 +12,33 @@ import type { Queryable } from '../../db/database';
  */
 function selectWaitingWork(programId: string, now: Date): RawBuilder<unknown> {
   return sql`
-    select assignees.id as "assigneeId", assignees."fullName" as "assigneeName", items.*
-    from users as assignees
-    cross join lateral (
-      select logs.id, 'procedure_log' as kind, procedures.name as title,
-        logs."userId" as "traineeId", logs."performedAt" as "waitingSince"
-      from procedure_logs as logs
-      join procedures on procedures.id = logs."procedureId"
-      where logs."observerId" = assignees.id and logs.status = 'pending'
+    select assignees."fullName" as "assigneeName", items.*
+    from (
+      select id, 'procedure_log' as kind, "observerId" as "assigneeId",
+        (select name from procedures where id = "procedureId") as title,
+        "userId" as "traineeId", "performedAt" as "waitingSince"
+      from procedure_logs
+      where "programId" = ${programId} and status = 'pending'
 
       union all
-      select id, 'evaluation', "formName", "subjectId", "createdAt"
+      select id, 'evaluation', "evaluatorId", "formName", "subjectId", "createdAt"
       from evaluations
-      where "evaluatorId" = assignees.id and status = 'assigned' and audience <> 'faculty'
-        -- An active trainee can complete an evaluation.
-        and (assignees."deactivatedAt" is not null or assignees.role = 'coordinator')
+      where "programId" = ${programId} and status = 'assigned' and audience <> 'faculty'
 
       union all
-      select observations.id, 'observation', epas.title, "traineeId", "observedAt"
+      select id, 'observation', "supervisorId",
+        (select title from epas where id = "epaId"), "traineeId", "observedAt"
       from observations
-      join epas on epas.id = observations."epaId"
-      where "supervisorId" = assignees.id and status = 'requested'
+      where "programId" = ${programId} and status = 'requested'
         and "expiresAt" > ${now.toISOString()}
     ) as items
-    where assignees."programId" = ${programId}
-      and (assignees."deactivatedAt" is not null or assignees.role <> 'faculty')
+    join users as assignees on assignees.id = items."assigneeId"
+    where assignees."programId" = ${programId} and (
+      assignees."deactivatedAt" is not null
+      or assignees.role = 'coordinator'
+      -- An active trainee can complete an evaluation.
+      or (assignees.role <> 'faculty' and kind <> 'evaluation')
+    )
   `;
 }
 
