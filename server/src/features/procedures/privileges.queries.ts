@@ -52,19 +52,26 @@ export function listCompletedCounts(
   programId: string,
   procedureId: string,
 ): Promise<CompletedCount[]> {
-  return database
-    .selectFrom('users')
-    .innerJoin('procedure_logs', 'procedure_logs.userId', 'users.id')
-    .select(eb => [
-      'userId',
-      'departmentId',
-      eb.fn.countAll<number>().as('completed'),
-    ])
-    .where('users.programId', '=', programId)
-    .where('users.role', '=', 'gme')
-    .where('users.deactivatedAt', 'is', null)
-    .where('procedureId', '=', procedureId)
-    .where('procedure_logs.status', '=', 'confirmed')
-    .groupBy(['userId', 'departmentId'])
-    .execute();
+  return (
+    database
+      .selectFrom('users')
+      // Counted for each trainee, so that the index supplies the groups in order.
+      .crossJoinLateral(({ selectFrom }) =>
+        selectFrom('procedure_logs')
+          .select(eb => [
+            'departmentId',
+            eb.fn.countAll<number>().as('completed'),
+          ])
+          .whereRef('userId', '=', 'users.id')
+          .where('procedureId', '=', procedureId)
+          .where('status', '=', sql.lit('confirmed'))
+          .groupBy('departmentId')
+          .as('counts'),
+      )
+      .select(['users.id as userId', 'departmentId', 'completed'])
+      .where('programId', '=', programId)
+      .where('role', '=', 'gme')
+      .where('deactivatedAt', 'is', null)
+      .execute()
+  );
 }

@@ -33,6 +33,7 @@ export async function loadTraineeConferences(
     database
       .selectFrom('users')
       .select(['id as userId', 'joinedAt', 'deactivatedAt'])
+      .where('programId', '=', scope.programId)
       .where(matchAnyId('id', userIds))
       .execute()
       .then(groupRowsByUser),

@@ -59,7 +59,7 @@ export async function loadTargetSummaries(
           group by "procedureId"
         ) as counts
       ) as "countsByProcedure"
-      from users where ${matchAnyId('id', userIds)}
+      from users where "programId" = ${programId} and ${matchAnyId('id', userIds)}
     `.execute(database),
   ]);
   const countsByUser = new Map(

@@ -1,8 +1,7 @@
 import { createNotFoundError, type HourEntry } from '@wardtally/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { matchAnyId } from '../../../db/columns';
 import type { Queryable } from '../../../db/database';
-import type { Tables } from '../../../db/tables';
 
 export interface NamedEntry extends HourEntry {
   traineeName: string;
@@ -16,46 +15,41 @@ interface ShiftPageRequest {
   limit: number;
 }
 
-function selectShifts(
-  database: Queryable,
-  programId: string,
-): SelectQueryBuilder<Tables, 'hour_entries' | 'users', NamedEntry> {
-  return database
-    .selectFrom('hour_entries')
-    .innerJoin('users', 'users.id', 'hour_entries.userId')
-    .selectAll('hour_entries')
-    .select('users.fullName as traineeName')
-    .where('users.programId', '=', programId)
-    .where('source', '=', 'scheduled');
-}
-
 export function listShiftsAfter(
   database: Queryable,
   programId: string,
   { from, to, userId, sortKey, limit }: ShiftPageRequest,
 ): Promise<NamedEntry[]> {
-  let query = selectShifts(database, programId)
+  let userShifts = database
+    .selectFrom('hour_entries')
+    .selectAll()
+    .where('userId', '=', sql.ref<string>('users.id'))
+    .where('source', '=', 'scheduled')
     .where('date', '>=', from)
     .orderBy('date')
     .orderBy('start')
-    .orderBy('hour_entries.id')
+    .orderBy('id')
+    // Keeps the planner from joining by a scan of all hour entries.
     .limit(limit);
   if (to) {
-    query = query.where('date', '<=', to);
-  }
-  if (userId) {
-    query = query.where('userId', '=', userId);
+    userShifts = userShifts.where('date', '<=', to);
   }
   if (sortKey) {
-    query = query.where(eb =>
-      eb(
-        eb.refTuple('date', 'start', 'hour_entries.id'),
-        '>',
-        eb.tuple(...sortKey),
-      ),
+    userShifts = userShifts.where(eb =>
+      eb(eb.refTuple('date', 'start', 'id'), '>', eb.tuple(...sortKey)),
     );
   }
-  return query.execute();
+  return database
+    .selectFrom('users')
+    .crossJoinLateral(userShifts.as('shifts'))
+    .selectAll('shifts')
+    .select('fullName as traineeName')
+    .where(eb => eb.and({ programId, 'users.id': userId }))
+    .orderBy('date')
+    .orderBy('start')
+    .orderBy('shifts.id')
+    .limit(limit)
+    .execute();
 }
 
 export function getShift(
@@ -63,7 +57,13 @@ export function getShift(
   programId: string,
   id: string,
 ): Promise<NamedEntry> {
-  return selectShifts(database, programId)
+  return database
+    .selectFrom('hour_entries')
+    .innerJoin('users', 'users.id', 'hour_entries.userId')
+    .selectAll('hour_entries')
+    .select('users.fullName as traineeName')
+    .where('users.programId', '=', programId)
+    .where('source', '=', 'scheduled')
     .where('hour_entries.id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('shift'));
 }
