@@ -122,7 +122,7 @@ export async function completeEvaluation(form, evaluator, subject, answers) {
 }
 
 /** Chest tube reaches its target of 3; one of the three is 200 days old. */
-async function insertProcedureHistory(server, trainee, observer) {
+export async function insertProcedureHistory(server, trainee, observer) {
   const procedureIds = await insertProcedures(server.database, server.program, [
     { name: 'Chest tube', locations: ['Main OR'], target: 3 },
     { name: 'Paracentesis', locations: ['Main OR'], target: 5 },

@@ -26,7 +26,7 @@ import { listOwnLogs } from './queries/procedures.queries';
 import {
   getProgramName,
   getTrainee,
-  listTrainees,
+  listTraineesInScope,
 } from './queries/trainees.queries';
 import { createReportScope, type ReportScope } from './report-scope';
 import { buildLogSheet } from './sheets/log-sheet';
@@ -118,7 +118,7 @@ export class ExportsService {
       : undefined;
     const trainees = trainee
       ? [trainee]
-      : await listTrainees(database, programId);
+      : await listTraineesInScope(database, scope);
     const sheet =
       kind === 'procedure-logs'
         ? buildLogSheet(await listOwnLogs(database, scope, context.user.id))

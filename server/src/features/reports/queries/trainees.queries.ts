@@ -1,12 +1,14 @@
 // The other report queries take user ids, which must come from these.
 import {
   createNotFoundError,
+  getDutyContextRange,
   TRAINEE_ROLES,
   type ReportTrainee,
 } from '@wardtally/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Queryable } from '../../../db/database';
 import type { Tables } from '../../../db/tables';
+import { matchInstantInRange, type ReportScope } from '../report-scope';
 
 const HAS_TRAINEE_ROLE = sql<boolean>`role in (${sql.join(TRAINEE_ROLES)})`;
 const IS_CURRENT = sql<boolean>`(${HAS_TRAINEE_ROLE} and "deactivatedAt" is null)`;
@@ -51,6 +53,36 @@ export function listCurrentTrainees(
   programId: string,
 ): Promise<ReportTrainee[]> {
   return selectTrainees(database, programId).where(IS_CURRENT).execute();
+}
+
+/** Omits the former trainees who can have no row in a report of `scope`. */
+export function listTraineesInScope(
+  database: Queryable,
+  scope: ReportScope,
+): Promise<ReportTrainee[]> {
+  // A violation or a caution in the range can consist of entries outside it.
+  const { from, to } = getDutyContextRange(scope.range);
+  const hasRecordsInRange = sql<boolean>`coalesce(
+    (select true from hour_entries
+      where "userId" = users.id and date between ${from} and ${to} order by date limit 1),
+    (select true from procedure_logs
+      where "userId" = users.id and ${matchInstantInRange('performedAt', scope)}
+      order by "performedAt" limit 1),
+    (select true from observations
+      where "traineeId" = users.id and ${matchInstantInRange('observedAt', scope)}
+      order by "observedAt" limit 1),
+    (select true from evaluations
+      where "subjectId" = users.id and status = 'completed' and audience <> 'faculty'
+        and ${matchInstantInRange('completedAt', scope)}
+      order by "completedAt" limit 1),
+    users.id in (
+      select "userId" from conferences join attendance on "conferenceId" = conferences.id
+      where "programId" = ${scope.programId} and ${matchInstantInRange('start', scope)}
+    )
+  )`;
+  return selectTrainees(database, scope.programId)
+    .where(eb => eb.or([IS_CURRENT, hasRecordsInRange]))
+    .execute();
 }
 
 export function getTrainee(
