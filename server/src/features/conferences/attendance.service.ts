@@ -26,7 +26,7 @@ import { findAttendance, listAttendanceBefore } from './attendance.queries';
 import { hasValidHmac } from './conference-codes';
 import { findStoredConference } from './conferences.queries';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 20;
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 @Injectable()

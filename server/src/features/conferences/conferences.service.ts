@@ -38,6 +38,8 @@ import {
 } from './conferences.queries';
 
 const PAGE_SIZE = 50;
+// Smaller, because the attendees of each past conference are counted.
+const PAST_PAGE_SIZE = 20;
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 @Injectable()
@@ -51,13 +53,14 @@ export class ConferencesService {
     { user, now }: RequestContext,
     { period, cursor }: ConferenceQuery,
   ): Promise<Page<Conference>> {
+    const pageSize = period === 'past' ? PAST_PAGE_SIZE : PAGE_SIZE;
     const rows = await listConferences(this.database, user.programId, {
       period,
       now,
       sortKey: decodeCursor(cursor, sortKeySchema),
-      limit: PAGE_SIZE + 1,
+      limit: pageSize + 1,
     });
-    return buildPage(rows, PAGE_SIZE, row => [
+    return buildPage(rows, pageSize, row => [
       row[getSortColumn(period)],
       row.id,
     ]);

@@ -7,6 +7,7 @@ import {
   postConference,
 } from '../../../test/conferences';
 import { NOW } from '../../../test/fake-clock';
+import { insertPastConference } from '../../../test/reports';
 import { setUpTestServer } from '../../../test/test-server';
 
 const server = setUpTestServer();
@@ -133,6 +134,24 @@ describe('lists', () => {
       ).toBe(53);
     },
   );
+
+  it('pages past conferences by 20', async () => {
+    for (let dayOffset = -21; dayOffset < 0; dayOffset += 1) {
+      await insertPastConference(server, dayOffset);
+    }
+
+    const { body: firstPage } = await coordinator.api.get(
+      '/api/conferences?period=past',
+    );
+
+    expect(firstPage.items).toHaveLength(20);
+    expect(
+      await listConferences(
+        coordinator,
+        `?period=past&cursor=${firstPage.nextCursor}`,
+      ),
+    ).toMatchObject([{ start: '2026-12-18T17:00:00.000Z' }]);
+  });
 });
 
 describe('weekly series', () => {

@@ -254,7 +254,7 @@ describe('attendance history', () => {
   });
 
   it('pages newest first without gaps or repeats', async () => {
-    const titles = Array.from({ length: 51 }, (_, index) => `Session ${index}`);
+    const titles = Array.from({ length: 21 }, (_, index) => `Session ${index}`);
     for (const title of titles) {
       server.clock.advanceBy(SECOND_MS);
       await scanCurrentCode(

@@ -23,6 +23,8 @@ import { listActiveNames, listKnownTrainees } from './participants.queries';
 import { listReleasesAfter } from './releases.queries';
 
 const PAGE_SIZE = 30;
+// Smaller, because each completed evaluation carries its answers.
+const COMPLETED_PAGE_SIZE = 20;
 const MAX_SEARCH_RESULTS = 10;
 const dateSortKeySchema = z.tuple([dateSchema, idSchema]);
 const instantSortKeySchema = z.tuple([instantSchema, idSchema]);
@@ -36,16 +38,17 @@ export class EvaluationListsService {
     { user }: RequestContext,
     query: EvaluationQuery,
   ): Promise<Page<Evaluation>> {
-    const isSortedByDate = EVALUATION_VIEWS[query.view].sortField === 'dueAt';
+    const { sortField, status } = EVALUATION_VIEWS[query.view];
+    const pageSize = status === 'completed' ? COMPLETED_PAGE_SIZE : PAGE_SIZE;
     const rows = await listEvaluationsAfter(this.database, user, {
       ...query,
       sortKey: decodeCursor(
         query.cursor,
-        isSortedByDate ? dateSortKeySchema : instantSortKeySchema,
+        sortField === 'dueAt' ? dateSortKeySchema : instantSortKeySchema,
       ),
-      limit: PAGE_SIZE + 1,
+      limit: pageSize + 1,
     });
-    return buildPage(rows, PAGE_SIZE, row =>
+    return buildPage(rows, pageSize, row =>
       getEvaluationSortKey(row, query.view),
     );
   }
@@ -57,9 +60,9 @@ export class EvaluationListsService {
     const rows = await listReleasesAfter(this.database, user, {
       subjectId,
       previousId: decodeCursor(cursor, releaseSortKeySchema)?.[0],
-      limit: PAGE_SIZE + 1,
+      limit: COMPLETED_PAGE_SIZE + 1,
     });
-    return buildPage(rows, PAGE_SIZE, ({ id }) => [id]);
+    return buildPage(rows, COMPLETED_PAGE_SIZE, ({ id }) => [id]);
   }
 
   async listSubjects(

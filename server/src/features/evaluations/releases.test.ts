@@ -149,7 +149,7 @@ it('pages releases from newest to oldest', async () => {
     formName: form.name,
     questions: [],
   };
-  for (let index = 0; index < 32; index += 1) {
+  for (let index = 0; index < 22; index += 1) {
     await insertRelease(server.database, release, []);
   }
 

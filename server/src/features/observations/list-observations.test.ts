@@ -75,7 +75,7 @@ describe('the list', () => {
   });
 
   it('pages from newest to oldest without gaps or repeats', async () => {
-    const ids = await insertDailyRatings(55);
+    const ids = await insertDailyRatings(25);
 
     const { body: firstPage } =
       await fixture.resident.api.get('/api/observations');

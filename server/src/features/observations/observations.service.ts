@@ -36,7 +36,9 @@ import {
   listObservationsBefore,
 } from './observations.queries';
 
-const PAGE_SIZE = 50;
+// The app loads every open request at once, and the history as it is scrolled.
+const OPEN_PAGE_SIZE = 50;
+const HISTORY_PAGE_SIZE = 20;
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 @Injectable()
@@ -51,13 +53,15 @@ export class ObservationsService {
     { user, now }: RequestContext,
     { cursor, ...filters }: ObservationQuery,
   ): Promise<Page<Observation>> {
+    const pageSize =
+      filters.filter === 'open' ? OPEN_PAGE_SIZE : HISTORY_PAGE_SIZE;
     const observations = await listObservationsBefore(this.database, user, {
       ...filters,
       now,
       sortKey: decodeCursor(cursor, sortKeySchema),
-      limit: PAGE_SIZE + 1,
+      limit: pageSize + 1,
     });
-    return buildPage(observations, PAGE_SIZE, ({ observedAt, id }) => [
+    return buildPage(observations, pageSize, ({ observedAt, id }) => [
       observedAt,
       id,
     ]);
