@@ -22,6 +22,7 @@ function buildTrainee(fullName, hours = {}) {
     email: 'trainee@example.org',
     role: 'gme',
     isCurrent: true,
+    hasResidentRecords: true,
     hours: {
       meanWeeklyHours: 60,
       violationCount: 0,

@@ -7,15 +7,15 @@ export const reportTraineeSchema = programMemberSchema.extend({
   isCurrent: z
     .boolean()
     .describe('False once deactivated or moved to a staff role.'),
+  hasResidentRecords: z
+    .boolean()
+    .describe(
+      'True for a resident or fellow, and for anyone who has hours, procedure logs or observations.',
+    ),
 });
 export type ReportTrainee = z.infer<typeof reportTraineeSchema>;
 
 export const reportTraineePageSchema = createPageSchema(reportTraineeSchema);
-
-/** Students have no hours, targets or observations. */
-export function hasResidentRecords({ role }: ReportTrainee): boolean {
-  return role !== 'ume';
-}
 
 export function describeReportTrainee({
   role,

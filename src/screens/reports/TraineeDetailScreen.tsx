@@ -1,8 +1,4 @@
-import {
-  DEFAULT_REPORT_DAYS,
-  getTrailingRange,
-  hasResidentRecords,
-} from '@wardtally/domain';
+import { DEFAULT_REPORT_DAYS, getTrailingRange } from '@wardtally/domain';
 import { useState, type ReactElement } from 'react';
 import ChipGroup from '../../components/ChipGroup';
 import ErrorNotice from '../../components/ErrorNotice';
@@ -45,7 +41,7 @@ export default function TraineeDetailScreen(): ReactElement {
         <>
           <ScrollBody loadState={loadState}>
             <ReviewHeading review={review} />
-            {hasResidentRecords(review.trainee) && (
+            {review.trainee.hasResidentRecords && (
               <ReviewHoursSummary hours={review.hours} />
             )}
             {listReviewSections(review).map(section => (

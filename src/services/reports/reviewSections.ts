@@ -4,7 +4,6 @@ import {
   formatAttendanceSummary,
   formatCount,
   formatTargetSummary,
-  hasResidentRecords,
   summarizeAttendance,
   type TraineeReview,
 } from '@wardtally/domain';
@@ -24,7 +23,7 @@ export function listReviewSections(review: TraineeReview): ReviewSectionLink[] {
     title: 'Attendance',
     summary: `Present at ${formatAttendanceSummary(summarizeAttendance(conferences))}`,
   };
-  if (!hasResidentRecords(trainee)) {
+  if (!trainee.hasResidentRecords) {
     return [evaluations, attendance];
   }
   return [

@@ -34,4 +34,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       updatedAt integer not null
     )`,
   ],
+  [`delete from query_cache where queryKey like '["reports",%'`],
 ];

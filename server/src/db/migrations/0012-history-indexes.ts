@@ -5,6 +5,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- Former members accumulate, and most queries need only the active ones.
     create index users_active_idx on users ("programId", role) where "deactivatedAt" is null;
     create index on users ("programId", "fullName", id);
+    create index on audit_events ("recordId") where action = 'member.reactivate';
 
     -- A program's open work.
     create index on procedure_logs ("programId", "observerId") where status = 'pending';

@@ -5,7 +5,6 @@ import {
   findCautionsInRange,
   getWindowRange,
   getWindowTotals,
-  hasResidentRecords,
   isBehindOnHours,
   summarizeAttendance,
   type DateRange,
@@ -66,7 +65,7 @@ export class OverviewService {
     const items: TraineeOverview[] = [];
     for (const trainee of trainees) {
       const counts = getCounts(trainee.id);
-      const isResident = hasResidentRecords(trainee);
+      const isResident = trainee.role === 'gme';
       items.push({
         ...trainee,
         hours: isResident

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import {
-  findCautionsInRange,
   resolveReviewRange,
   summarizeEvaluationResults,
   summarizeObservedActivities,
@@ -27,7 +26,7 @@ import { loadTraineeConferences } from './queries/attendance.queries';
 import {
   listExplainedViolations,
   listHourHistoryBefore,
-  loadDutyRecords,
+  loadTraineeDutyRecords,
 } from './queries/hours.queries';
 import {
   listReviewPrivileges,
@@ -61,8 +60,8 @@ export class TraineesService {
     const trainee = await getTrainee(database, scope.programId, id);
 
     // Two batches, so that one review does not take every pooled connection.
-    const [getDutyRecords, violations, privileges] = await Promise.all([
-      loadDutyRecords(database, [id], range),
+    const [{ entries, cautions }, violations, privileges] = await Promise.all([
+      loadTraineeDutyRecords(database, id, range),
       listExplainedViolations(database, id, range),
       listReviewPrivileges(database, scope, trainee),
     ]);
@@ -73,13 +72,12 @@ export class TraineesService {
         listCompletedObservations(database, scope, trainee),
         loadTraineeConferences(database, scope, [id]),
       ]);
-    const dutyRecords = getDutyRecords(id);
     return {
       trainee,
       range,
-      hours: summarizeReviewHours(dutyRecords.entries, range),
+      hours: summarizeReviewHours(entries, range),
       violations,
-      cautions: findCautionsInRange(dutyRecords, range),
+      cautions,
       targets: getTargets(id),
       privileges,
       evaluationResults: summarizeEvaluationResults(evaluations),

@@ -5,7 +5,6 @@ import {
   formatCount,
   formatHours,
   formatTargetSummary,
-  hasResidentRecords,
   summarizeAttendance,
 } from '@wardtally/domain';
 import { COLORS, CONTENT_WIDTH, drawText, MARGIN, type Pdf } from './layout';
@@ -98,7 +97,7 @@ export function drawSummary(pdf: Pdf, packet: Packet): void {
   );
   pdf.y += 12;
   drawFigureCards(pdf, [
-    ...(hasResidentRecords(trainee) ? listResidentFigures(packet) : []),
+    ...(trainee.hasResidentRecords ? listResidentFigures(packet) : []),
     ...listCommonFigures(packet),
   ]);
 }

@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
-import { hasResidentRecords } from '@wardtally/domain';
 import { FONT_PATHS } from '../../../fonts';
 import { drawEvaluations, drawObservations } from './assessment-sections';
 import { drawHours, drawViolations } from './duty-sections';
@@ -65,7 +64,7 @@ export async function writePacket(packet: Packet): Promise<Buffer> {
     pdf.registerFont(name, path);
   }
 
-  const sections = hasResidentRecords(packet.trainee)
+  const sections = packet.trainee.hasResidentRecords
     ? RESIDENT_SECTIONS
     : STUDENT_SECTIONS;
   for (const drawSection of sections) {

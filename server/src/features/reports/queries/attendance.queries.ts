@@ -1,8 +1,27 @@
-import type { TraineeConference } from '@wardtally/domain';
+import type { TimeInterval, TraineeConference } from '@wardtally/domain';
+import { sql } from 'kysely';
 import { matchAnyId } from '../../../db/columns';
 import type { Queryable } from '../../../db/database';
 import { matchInstantInRange, type ReportScope } from '../report-scope';
 import { groupRowsByUser, type UserLookup } from '../../../db/user-lookup';
+
+/** Loads the periods from each deactivation until its reactivation. */
+function loadInactivePeriods(
+  database: Queryable,
+  userIds: readonly string[],
+): Promise<UserLookup<TimeInterval[]>> {
+  return database
+    .selectFrom('audit_events')
+    .select([
+      'recordId as userId',
+      sql<string>`(before->>'deactivatedAt')::timestamptz`.as('start'),
+      'receivedAt as end',
+    ])
+    .where('action', '=', 'member.reactivate')
+    .where(matchAnyId('recordId', userIds))
+    .execute()
+    .then(groupRowsByUser);
+}
 
 /**
  * Loads the conferences that each trainee attended or missed, oldest first.
@@ -18,26 +37,28 @@ export async function loadTraineeConferences(
     .selectFrom('conferences')
     .where('programId', '=', scope.programId)
     .where(matchInstantInRange('start', scope));
-  const [conferences, getAttendance, getMemberships] = await Promise.all([
-    conferencesInRange
-      .select(['id', 'title', 'start', 'end', 'locationId', 'deletedAt'])
-      .orderBy('start')
-      .orderBy('id')
-      .execute(),
-    conferencesInRange
-      .innerJoin('attendance', 'conferenceId', 'conferences.id')
-      .selectAll('attendance')
-      .where(matchAnyId('userId', userIds))
-      .execute()
-      .then(groupRowsByUser),
-    database
-      .selectFrom('users')
-      .select(['id as userId', 'joinedAt', 'deactivatedAt'])
-      .where('programId', '=', scope.programId)
-      .where(matchAnyId('id', userIds))
-      .execute()
-      .then(groupRowsByUser),
-  ]);
+  const [conferences, getAttendance, getMemberships, getInactivePeriods] =
+    await Promise.all([
+      conferencesInRange
+        .select(['id', 'title', 'start', 'end', 'locationId', 'deletedAt'])
+        .orderBy('start')
+        .orderBy('id')
+        .execute(),
+      conferencesInRange
+        .innerJoin('attendance', 'conferenceId', 'conferences.id')
+        .selectAll('attendance')
+        .where(matchAnyId('userId', userIds))
+        .execute()
+        .then(groupRowsByUser),
+      database
+        .selectFrom('users')
+        .select(['id as userId', 'joinedAt', 'deactivatedAt'])
+        .where('programId', '=', scope.programId)
+        .where(matchAnyId('id', userIds))
+        .execute()
+        .then(groupRowsByUser),
+      loadInactivePeriods(database, userIds),
+    ]);
 
   return userId => {
     const [{ joinedAt, deactivatedAt }] = getMemberships(userId);
@@ -50,7 +71,10 @@ export async function loadTraineeConferences(
       const isExpected =
         deletedAt === null &&
         conference.end >= joinedAt &&
-        conference.end <= cutoff;
+        conference.end <= cutoff &&
+        !getInactivePeriods(userId).some(
+          ({ start, end }) => conference.end > start && conference.end < end,
+        );
       return attendance || isExpected ? { ...conference, attendance } : [];
     });
   };

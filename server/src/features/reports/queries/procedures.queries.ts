@@ -1,6 +1,5 @@
 import {
   countAchievedTargets,
-  hasResidentRecords,
   type LogField,
   type ProcedureLog,
   type ReportTrainee,
@@ -81,7 +80,7 @@ export async function listReviewPrivileges(
   scope: ReportScope,
   trainee: ReportTrainee,
 ): Promise<ReviewPrivilege[]> {
-  if (!hasResidentRecords(trainee)) {
+  if (!trainee.hasResidentRecords) {
     return [];
   }
   const [privileges, overrides, rangeCounts] = await Promise.all([

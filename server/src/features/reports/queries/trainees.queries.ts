@@ -13,13 +13,18 @@ import { matchInstantInRange, type ReportScope } from '../report-scope';
 const HAS_TRAINEE_ROLE = sql<boolean>`role in (${sql.join(TRAINEE_ROLES)})`;
 const IS_CURRENT = sql<boolean>`(${HAS_TRAINEE_ROLE} and "deactivatedAt" is null)`;
 
-// Keeps a graduate who joined the staff. Scalar subqueries, because the planner
-// may turn an EXISTS under an OR into a scan of the whole table.
-const HAS_TRAINEE_RECORDS = sql<boolean>`coalesce(
+// Scalar subqueries, because the planner may turn an EXISTS under an OR into a
+// scan of the whole table.
+const HAS_RESIDENT_RECORDS = sql<boolean>`(role = 'gme' or coalesce(
   (select true from hour_entries where "userId" = users.id order by date limit 1),
   (select true from procedure_logs where "userId" = users.id order by "performedAt" limit 1),
-  (select true from attendance where "userId" = users.id order by "scannedAt" limit 1),
   (select true from observations where "traineeId" = users.id order by "observedAt" limit 1),
+  false
+))`;
+
+// Keeps a graduate who joined the staff.
+const HAS_TRAINEE_RECORDS = sql<boolean>`${HAS_RESIDENT_RECORDS} or coalesce(
+  (select true from attendance where "userId" = users.id order by "scannedAt" limit 1),
   (select true from evaluations
     where "subjectId" = users.id and status = 'completed' and audience <> 'faculty'
     order by "completedAt" limit 1),
@@ -34,6 +39,7 @@ function selectTrainees(
     .selectFrom('users')
     .select(['id', 'fullName', 'email', 'role', 'homeDepartmentId'])
     .select(IS_CURRENT.as('isCurrent'))
+    .select(HAS_RESIDENT_RECORDS.as('hasResidentRecords'))
     .where('programId', '=', programId)
     .where(eb => eb.or([HAS_TRAINEE_ROLE, HAS_TRAINEE_RECORDS]))
     .orderBy('fullName')

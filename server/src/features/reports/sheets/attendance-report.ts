@@ -1,4 +1,8 @@
-import { summarizeAttendance, SYNCED_LATE_LABEL } from '@wardtally/domain';
+import {
+  isTrainee,
+  summarizeAttendance,
+  SYNCED_LATE_LABEL,
+} from '@wardtally/domain';
 import { formatAttendanceStatus } from '../labels';
 import { loadTraineeConferences } from '../queries/attendance.queries';
 import { formatLocalTimestamp } from '../report-scope';
@@ -20,7 +24,8 @@ export const ATTENDANCE_REPORT: TraineeReport = {
       trainee.id,
     ]);
     const conferences = getConferences(trainee.id);
-    if (!trainee.isCurrent && conferences.every(row => !row.attendance)) {
+    // No date bounds the absences of a trainee who moved to a staff role.
+    if (!isTrainee(trainee) && conferences.every(row => !row.attendance)) {
       return [];
     }
     return conferences.map(conference => {

@@ -3,7 +3,6 @@ import {
   DUTY_RULE_LABELS,
   explainCaution,
   explainViolation,
-  findCautionsInRange,
   getDurationMs,
   HOUR_MS,
   isCounted,
@@ -16,7 +15,7 @@ import { formatEnumValue } from '../labels';
 import {
   listExplainedViolations,
   listLocalEntries,
-  loadDutyRecords,
+  loadTraineeDutyRecords,
 } from '../queries/hours.queries';
 import type { TraineeReport } from './trainee-report';
 
@@ -75,7 +74,7 @@ export const VIOLATIONS_REPORT: TraineeReport = {
   ],
   async listRows(database, { range }, { id }) {
     const violations = await listExplainedViolations(database, id, range);
-    const getDutyRecords = await loadDutyRecords(database, [id], range);
+    const { cautions } = await loadTraineeDutyRecords(database, id, range);
     return [
       ...violations.map(violation => [
         'Violation',
@@ -84,7 +83,7 @@ export const VIOLATIONS_REPORT: TraineeReport = {
         explainViolation(violation),
         violation.explanation,
       ]),
-      ...findCautionsInRange(getDutyRecords(id), range).map(caution => [
+      ...cautions.map(caution => [
         'Caution',
         CAUTION_LABELS[caution.rule],
         ...listFindingCells(caution),

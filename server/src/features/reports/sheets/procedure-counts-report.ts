@@ -17,12 +17,6 @@ export const PROCEDURE_COUNTS_REPORT: TraineeReport = {
   ],
   async listRows(database, scope, trainee) {
     const privileges = await listReviewPrivileges(database, scope, trainee);
-    if (
-      !trainee.isCurrent &&
-      privileges.every(row => row.completedInRange === 0)
-    ) {
-      return [];
-    }
     return privileges.map(privilege => [
       privilege.procedureName,
       privilege.departmentName,
