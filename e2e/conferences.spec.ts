@@ -168,6 +168,27 @@ test('leaving the roster with an unsaved reason asks first', async ({
   await expect(getVisibleText(page, 'Leave without saving?')).toBeVisible();
 });
 
+test('each trainee of the roster keeps their own unsaved reason', async ({
+  createUser,
+  openRoster,
+}) => {
+  await createUser('gme', 'ada.moss');
+  await createUser('gme', 'ben.ortiz');
+  const page = await openRoster();
+  const reasonInput = getControl(page, 'Reason', 'textbox');
+  await tapControl(page, 'Absent (2)', 'tab');
+  await tapControl(page, 'Mark present: Ada Moss');
+  await reasonInput.fill('Phone was flat');
+  await tapInDialog(page, 'Close');
+  await tapControl(page, 'Mark present: Ben Ortiz');
+  await reasonInput.fill('Was presenting');
+  await tapInDialog(page, 'Mark present');
+
+  await tapControl(page, 'Mark present: Ada Moss');
+
+  await expect(reasonInput).toHaveValue('Phone was flat');
+});
+
 test('the coordinator creates, edits and deletes a weekly series', async ({
   createUser,
   openApp,

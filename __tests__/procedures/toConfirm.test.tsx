@@ -109,6 +109,32 @@ describe('with an unsent reason', () => {
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
+  it('starts another log with an empty reason', async () => {
+    await pressControl(/^Reject Arterial line/);
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
+  });
+
+  describe('after another log is rejected', () => {
+    beforeEach(async () => {
+      await pressControl(/^Reject Arterial line/);
+      await typeText('Reason', 'Not observed');
+      await pressControl('Reject');
+    });
+
+    it('restores the reason', async () => {
+      await pressControl(/^Reject Chest tube/);
+
+      expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong side');
+    });
+
+    it('still asks before leaving', async () => {
+      await pressControl('Back');
+
+      expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    });
+  });
+
   it('leaves without asking once that log is confirmed', async () => {
     await pressControl(/^Confirm Chest tube/);
 

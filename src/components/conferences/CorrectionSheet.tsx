@@ -1,38 +1,21 @@
+import type { ConferenceRosterEntry } from '@wardtally/domain';
 import type { ReactElement } from 'react';
-import type { CorrectionForm } from '../../hooks/conferences/useAttendanceCorrection';
-import BottomSheet from '../BottomSheet';
-import Button from '../Button';
-import ErrorNotice from '../ErrorNotice';
-import FormTextField from '../FormTextField';
+import type { ReasonForm } from '../../hooks/forms/useReasonForm';
+import ReasonSheet from '../ReasonSheet';
 
 export default function CorrectionSheet({
   form,
 }: {
-  form: CorrectionForm;
+  form: ReasonForm<ConferenceRosterEntry>;
 }): ReactElement {
-  const isRemoval = Boolean(form.entry?.attendance);
+  const isRemoval = Boolean(form.item?.attendance);
   return (
-    <BottomSheet
-      isVisible={form.isOpen}
-      title={form.entry?.fullName ?? ''}
-      onClose={form.closeForm}
-      footer={
-        <Button
-          label={isRemoval ? 'Remove record' : 'Mark present'}
-          variant={isRemoval ? 'danger' : 'primary'}
-          isLoading={form.isPending}
-          onPress={form.submitForm}
-        />
-      }
-    >
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint="Coordinators see it on the roster."
-        multiline
-      />
-      <ErrorNotice error={form.error} />
-    </BottomSheet>
+    <ReasonSheet
+      form={form}
+      title={form.item?.fullName ?? ''}
+      hint="Coordinators see it on the roster."
+      submitLabel={isRemoval ? 'Remove record' : 'Mark present'}
+      isDestructive={isRemoval}
+    />
   );
 }

@@ -16,6 +16,7 @@ interface RosterRowProps {
   entry: ConferenceRosterEntry;
   conferenceStart: string;
   isCorrectable: boolean;
+  isDisabled: boolean;
   onCorrect(entry: ConferenceRosterEntry): void;
 }
 
@@ -23,6 +24,7 @@ function RosterRow({
   entry,
   conferenceStart,
   isCorrectable,
+  isDisabled,
   onCorrect,
 }: RosterRowProps): ReactElement {
   const { fullName, role, attendance, lastCorrection } = entry;
@@ -43,6 +45,7 @@ function RosterRow({
             accessibilityLabel={`${actionLabel}: ${fullName}`}
             variant={attendance ? 'text' : 'secondary'}
             isCompact
+            isDisabled={isDisabled}
             onPress={() => onCorrect(entry)}
           />
         )}

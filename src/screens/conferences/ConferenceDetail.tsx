@@ -13,7 +13,6 @@ import ConferenceSummary from '../../components/conferences/ConferenceSummary';
 import CorrectionSheet from '../../components/conferences/CorrectionSheet';
 import DeleteConferenceDialog from '../../components/conferences/DeleteConferenceDialog';
 import RosterRow from '../../components/conferences/RosterRow';
-import DiscardDialog from '../../components/DiscardDialog';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import ListBody from '../../components/ListBody';
 import ProgressOverlay from '../../components/ProgressOverlay';
@@ -59,7 +58,7 @@ export default function ConferenceDetail({
   const catalog = useCatalog().data;
   const now = useCurrentTime(MINUTE_MS);
   const filter = useRosterFilter(entries);
-  const correction = useAttendanceCorrection(conference.id);
+  const correction = useAttendanceCorrection(conference.id, entries);
   const { shareLink, deletion, deleteDialog, openCode, openEditor } =
     useConferenceActions(conference, correction.discardGuard.leaveScreen);
 
@@ -113,6 +112,7 @@ export default function ConferenceDetail({
             isCorrectable={
               entry.attendance !== null || canMarkPresent(conference, now)
             }
+            isDisabled={correction.isPending}
             onCorrect={correction.openForm}
           />
         )}
@@ -125,7 +125,6 @@ export default function ConferenceDetail({
               label="Projector link"
               icon="share-variant-outline"
               variant="secondary"
-
               onPress={shareLink.run}
             />
             <Button label="Show code" onPress={openCode} />
@@ -134,7 +133,6 @@ export default function ConferenceDetail({
       )}
       <ProgressOverlay {...shareLink.progressProps} />
       <CorrectionSheet form={correction} />
-      <DiscardDialog {...correction.discardGuard.dialogProps} />
       <DeleteConferenceDialog
         isVisible={deleteDialog.isOpen}
         conference={conference}

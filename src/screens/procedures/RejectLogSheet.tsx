@@ -1,40 +1,28 @@
-import type { Catalog } from '@wardtally/domain';
+import type { Catalog, ProcedureLog } from '@wardtally/domain';
 import type { ReactElement } from 'react';
-import BottomSheet from '../../components/BottomSheet';
-import Button from '../../components/Button';
-import ErrorNotice from '../../components/ErrorNotice';
-import FormTextField from '../../components/FormTextField';
 import ListRow from '../../components/ListRow';
-import type { LogRejectionForm } from '../../hooks/procedures/useLogRejection';
+import ReasonSheet from '../../components/ReasonSheet';
+import type { ReasonForm } from '../../hooks/forms/useReasonForm';
 import { formatInstant } from '../../services/format';
 import { getProcedureName } from '../../services/procedures/logDescriptions';
 
 interface RejectLogSheetProps {
-  rejection: LogRejectionForm;
+  form: ReasonForm<ProcedureLog>;
   catalog: Catalog | undefined;
 }
 
 export default function RejectLogSheet({
-  rejection,
+  form,
   catalog,
 }: RejectLogSheetProps): ReactElement {
-  const { log } = rejection;
+  const log = form.item;
   return (
-    <BottomSheet
-      isVisible={rejection.isOpen}
+    <ReasonSheet
+      form={form}
       title="Reject this log"
-      onClose={rejection.close}
-      footer={
-        <>
-          <ErrorNotice error={rejection.error} />
-          <Button
-            label="Reject"
-            variant="danger"
-            isLoading={rejection.isPending}
-            onPress={rejection.submit}
-          />
-        </>
-      }
+      hint="The trainee sees this and can resubmit. Leave out patient identifiers."
+      submitLabel="Reject"
+      isDestructive
     >
       {log && (
         <ListRow
@@ -43,13 +31,6 @@ export default function RejectLogSheet({
           subtitle={`${log.traineeName} · ${formatInstant(log.performedAt)}`}
         />
       )}
-      <FormTextField
-        control={rejection.control}
-        name="reason"
-        label="Reason"
-        hint="The trainee sees this and can resubmit. Leave out patient identifiers."
-        multiline
-      />
-    </BottomSheet>
+    </ReasonSheet>
   );
 }

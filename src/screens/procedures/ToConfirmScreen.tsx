@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import ListBody from '../../components/ListBody';
 import ConfirmationCard from '../../components/procedures/ConfirmationCard';
@@ -44,10 +43,10 @@ export default function ToConfirmScreen(): ReactElement {
             catalog={catalog}
             isSelected={selectedLogs.includes(log)}
             isConfirming={pendingIds.includes(log.id)}
-            isDisabled={isConfirming}
+            isDisabled={isConfirming || rejection.isPending}
             onSelect={isSelected => setSelected(log, isSelected)}
             onConfirm={() => confirmLogs([log])}
-            onReject={() => rejection.open(log)}
+            onReject={() => rejection.openForm(log)}
           />
         )}
       />
@@ -64,8 +63,7 @@ export default function ToConfirmScreen(): ReactElement {
           )}
         </ScreenFooter>
       )}
-      <RejectLogSheet rejection={rejection} catalog={catalog} />
-      <DiscardDialog {...rejection.discardGuard.dialogProps} />
+      <RejectLogSheet form={rejection} catalog={catalog} />
     </Screen>
   );
 }
