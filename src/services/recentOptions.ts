@@ -1,29 +1,24 @@
 import type { SelectOption } from '../types/display';
 
-interface RecentOptionSettings {
-  maxCount: number;
-  /** Where "Recent" goes in the option's description. */
-  labelPosition: 'start' | 'end';
+const MAX_RECENT_OPTIONS = 5;
+
+function markRecent(option: SelectOption): SelectOption {
+  const description = option.description
+    ? `Recent · ${option.description}`
+    : 'Recent';
+  return { ...option, description };
 }
 
 /** `usedValues` is ordered from the most recent use, and may have repeats. */
 export function moveRecentFirst(
   options: readonly SelectOption[],
   usedValues: readonly (string | null)[],
-  { maxCount, labelPosition }: RecentOptionSettings,
 ): SelectOption[] {
   const recentOptions = [...new Set(usedValues)]
     .flatMap(value => options.filter(option => option.value === value))
-    .slice(0, maxCount);
-  const addLabel = (option: SelectOption): SelectOption => {
-    const parts =
-      labelPosition === 'start'
-        ? ['Recent', option.description]
-        : [option.description, 'Recent'];
-    return { ...option, description: parts.filter(Boolean).join(' · ') };
-  };
+    .slice(0, MAX_RECENT_OPTIONS);
   return [
-    ...recentOptions.map(addLabel),
+    ...recentOptions.map(markRecent),
     ...options.filter(option => !recentOptions.includes(option)),
   ];
 }

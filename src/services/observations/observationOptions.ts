@@ -5,7 +5,6 @@ import { moveRecentFirst } from '../recentOptions';
 import { toPersonOption } from '../catalog';
 
 export const UNLISTED_SUPERVISOR = 'unlisted';
-const RECENT_SETTINGS = { maxCount: 4, labelPosition: 'end' } as const;
 
 export function listEpaOptions(
   epas: readonly Epa[],
@@ -18,7 +17,6 @@ export function listEpaOptions(
       description: code,
     })),
     history.map(row => row.observation.epaId),
-    RECENT_SETTINGS,
   );
 }
 
@@ -30,7 +28,6 @@ export function listSupervisorOptions(
     ...moveRecentFirst(
       faculty.map(toPersonOption),
       history.map(row => row.observation.supervisorId),
-      RECENT_SETTINGS,
     ),
     {
       value: UNLISTED_SUPERVISOR,

@@ -5,7 +5,6 @@ import type { LogPreset } from '../../types/procedures';
 import { listLocationOptions, toPersonOption } from '../catalog';
 import { moveRecentFirst } from '../recentOptions';
 
-const RECENT_SETTINGS = { maxCount: 5, labelPosition: 'start' } as const;
 const MAX_REPEATABLE_LOGS = 3;
 
 /** Omits retired and withdrawn procedures, except the selected one. */
@@ -33,7 +32,7 @@ export function sortRecentFirst(
   property: 'locationId' | 'procedureId' | 'observerId',
 ): SelectOption[] {
   const usedIds = recentLogs.map(log => log[property]);
-  return moveRecentFirst(options, usedIds, RECENT_SETTINGS);
+  return moveRecentFirst(options, usedIds);
 }
 
 function findValue(
