@@ -208,7 +208,7 @@ test.describe('the form editor', () => {
       .execute();
     await tapControl(page, 'Save form');
 
-    await tapControl(page, 'Replace my changes with the latest');
+    await tapControl(page, 'Replace my edits with the latest version');
 
     await expect(getControl(page, 'Name', 'textbox')).toHaveValue(
       'Night feedback',

@@ -39,14 +39,18 @@ async function saveFields(editorPage = page) {
   await expect(getVisibleText(editorPage, 'Log fields saved')).toBeVisible();
 }
 
+async function enterChestTubeTarget(editorPage, target) {
+  await openTile(editorPage, 'Targets');
+  await tapControl(editorPage, /^Chest tube/);
+  await editorPage.getByLabel('Target count').fill(target);
+}
+
 test('a raised target shows its impact first, then reaches the trainee', async ({
   openApp,
 }) => {
   await insertChestTubeLogs(5, 'confirmed');
-  await openTile(page, 'Targets');
-  await tapControl(page, /^Chest tube/);
 
-  await page.getByLabel('Target count').fill('8');
+  await enterChestTubeTarget(page, '8');
   await selectOption(page, 'Supervision level', 'Oversight');
   await expect(
     getVisibleText(page, '1 trainee would lose “Achieved”.'),
@@ -59,6 +63,24 @@ test('a raised target shows its impact first, then reaches the trainee', async (
   await expect(
     getControl(traineePage, /^Chest tube Oversight In progress.*5 of 8/),
   ).toBeVisible();
+});
+
+test('a target saved by another coordinator is shown before it is replaced', async ({
+  openApp,
+  createUser,
+}) => {
+  const otherPage = await openApp(await createUser('coordinator'));
+  await enterChestTubeTarget(page, '8');
+  await enterChestTubeTarget(otherPage, '6');
+  await tapControl(otherPage, 'Save');
+  await expect(getVisibleText(otherPage, 'Target saved')).toBeVisible();
+
+  await tapControl(page, 'Save');
+  await expect(getVisibleText(page, /shows the latest version/)).toBeVisible();
+  await expect(getVisibleText(page, 'Target 6')).toBeVisible();
+  await tapControl(page, 'Save');
+
+  await expect(getControl(page, /^Chest tube.*Target 8$/)).toBeVisible();
 });
 
 test('the preview shows an unsaved field', async () => {

@@ -2,13 +2,14 @@ import {
   NO_TARGET_LABEL,
   PRIVILEGE_STATUS_LABELS,
   SUPERVISION_LABELS,
+  SUPERVISION_LEVELS,
   type LogFieldType,
   type PrivilegeStatus,
   type ProcedureLogInput,
   type ProcedureLogStatus,
   type Supervision,
 } from '@wardtally/domain';
-import type { StatusDisplay } from './display';
+import type { SelectOption, StatusDisplay } from './display';
 
 /** The choices with which the logger opens. */
 export type LogPreset = Partial<Omit<ProcedureLogInput, 'fields'>>;
@@ -76,6 +77,9 @@ export const SUPERVISION_DISPLAY: Record<
     description: 'The supervisor reviews the case afterwards.',
   },
 };
+
+export const SUPERVISION_OPTIONS: SelectOption<Supervision>[] =
+  SUPERVISION_LEVELS.map(value => ({ value, ...SUPERVISION_DISPLAY[value] }));
 
 export const LOG_FIELD_TYPE_LABELS: Record<LogFieldType, string> = {
   text: 'Text',

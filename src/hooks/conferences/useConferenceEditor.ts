@@ -3,7 +3,6 @@ import {
   conferenceUpdateSchema,
   getConferenceEndError,
   getRepeatUntilError,
-  isVersionConflict,
   newConferenceSchema,
   type Conference,
   type TimeInterval,
@@ -15,6 +14,7 @@ import { CONFERENCES_QUERY_KEY } from '../../services/conferences/conferenceQuer
 import { getDefaultInterval } from '../../services/conferences/conferenceTimes';
 import { toDeviceLocal } from '../../services/deviceTime';
 import { showSuccessToast } from '../../services/toast';
+import { useBaseVersion } from '../forms/useBaseVersion';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOnlineWrite } from '../useOnlineWrite';
 import { useServices } from '../useServices';
@@ -60,7 +60,9 @@ export function useConferenceEditor(
   const form = useForm({ defaultValues, resolver: zodResolver(formSchema) });
   const values = form.watch();
   const discardGuard = useDiscardGuard(form.formState.isDirty);
-  const [hasConflict, setHasConflict] = useState(false);
+  const { baseVersion, hasConflict, recordError } = useBaseVersion(
+    conference?.version,
+  );
 
   const write = useOnlineWrite({
     send: (
@@ -83,11 +85,7 @@ export function useConferenceEditor(
       showSuccessToast('Conference saved');
       discardGuard.leaveScreen();
     },
-    onError(error) {
-      if (isVersionConflict(error)) {
-        setHasConflict(true);
-      }
-    },
+    onError: recordError,
   });
 
   const { errors, isSubmitted } = form.formState;
@@ -119,8 +117,7 @@ export function useConferenceEditor(
     setScope: scope => form.setValue('scope', scope),
     saveConference: form.handleSubmit(async input => {
       if (!fieldErrors.end && !fieldErrors.repeatUntil) {
-        const version = hasConflict ? conference?.version : input.version;
-        await write.run({ ...input, version });
+        await write.run({ ...input, version: baseVersion });
       }
     }),
   };

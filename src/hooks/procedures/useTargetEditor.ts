@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  isVersionConflict,
   supervisionSchema,
   targetTextSchema,
   type Catalog,
@@ -8,12 +7,12 @@ import {
   type TargetImpact,
   type TargetUpdate,
 } from '@wardtally/domain';
-import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { MEMORY_ONLY } from '../../services/cache/queryClient';
 import { CATALOG_QUERY_KEY } from '../../services/catalog';
 import { showSuccessToast } from '../../services/toast';
+import { useBaseVersion } from '../forms/useBaseVersion';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOnlineWrite } from '../useOnlineWrite';
@@ -43,8 +42,9 @@ export interface TargetEditor {
 
 export function useTargetEditor(procedure: Procedure): TargetEditor {
   const { api, queryClient } = useSession();
-  const [openedVersion] = useState(procedure.version);
-  const [hasConflict, setHasConflict] = useState(false);
+  const { baseVersion, hasConflict, recordError } = useBaseVersion(
+    procedure.version,
+  );
   const form = useForm({
     defaultValues: {
       target: String(procedure.target),
@@ -83,13 +83,8 @@ export function useTargetEditor(procedure: Procedure): TargetEditor {
       showSuccessToast('Target saved');
       discardGuard.leaveScreen();
     },
-    onError(error) {
-      if (isVersionConflict(error)) {
-        setHasConflict(true);
-      }
-    },
+    onError: recordError,
   });
-  const version = hasConflict ? procedure.version : openedVersion;
 
   return {
     control: form.control,
@@ -97,7 +92,9 @@ export function useTargetEditor(procedure: Procedure): TargetEditor {
     hasConflict,
     // A new target is saved only after its impact has been shown.
     canSave: isDirty && (!hasNewTarget || impact.hasData),
-    save: form.handleSubmit(values => write.run({ ...values, version })),
+    save: form.handleSubmit(values =>
+      write.run({ ...values, version: baseVersion }),
+    ),
     isSaving: write.isPending,
     error: write.error,
     discardGuard,

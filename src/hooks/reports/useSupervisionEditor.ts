@@ -1,20 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  isVersionConflict,
   supervisionOverrideFieldsSchema,
   type ReviewPrivilege,
   type SupervisionOverrideFields,
   type SupervisionOverrideUpdate,
 } from '@wardtally/domain';
-import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { TRAINEE_REVIEW_QUERY_KEY } from '../../services/reports/reportQueries';
 import { showSuccessToast } from '../../services/toast';
+import { useBaseVersion } from '../forms/useBaseVersion';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOnlineWrite } from '../useOnlineWrite';
 
 interface SupervisionEditor {
   control: Control<SupervisionOverrideFields>;
+  hasConflict: boolean;
   canSave: boolean;
   save(): void;
   isSaving: boolean;
@@ -27,11 +27,9 @@ export function useSupervisionEditor({
   procedureId,
   override,
 }: ReviewPrivilege): SupervisionEditor {
-  const latestVersion = override?.version ?? 0;
   const savedLevel = override?.supervision ?? null;
-  // Cleared by a conflict, after which the screen shows the latest version.
-  const [openedVersion, setOpenedVersion] = useState<number | null>(
-    latestVersion,
+  const { baseVersion, hasConflict, recordError } = useBaseVersion(
+    override?.version ?? 0,
   );
   const form = useForm<SupervisionOverrideFields>({
     defaultValues: { supervision: savedLevel, reason: '' },
@@ -49,18 +47,15 @@ export function useSupervisionEditor({
       showSuccessToast('Supervision level saved');
       discardGuard.leaveScreen();
     },
-    onError(error) {
-      if (isVersionConflict(error)) {
-        setOpenedVersion(null);
-      }
-    },
+    onError: recordError,
   });
 
   return {
     control: form.control,
+    hasConflict,
     canSave: isDirty && (selectedLevel !== null || savedLevel !== null),
     save: form.handleSubmit(fields =>
-      write.run({ ...fields, version: openedVersion ?? latestVersion }),
+      write.run({ ...fields, version: baseVersion }),
     ),
     isSaving: write.isPending,
     error: write.error,

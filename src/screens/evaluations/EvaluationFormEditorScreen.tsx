@@ -101,7 +101,7 @@ export default function EvaluationFormEditorScreen(): ReactElement {
         <ErrorNotice error={editor.error}>
           {editor.loadLatest && (
             <Button
-              label="Replace my changes with the latest"
+              label="Replace my edits with the latest version"
               variant="secondary"
               isCompact
               onPress={editor.loadLatest}

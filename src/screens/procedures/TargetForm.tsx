@@ -1,23 +1,21 @@
-import { SUPERVISION_LEVELS, type Procedure } from '@wardtally/domain';
+import { type Procedure } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import Button from '../../components/Button';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
-import Notice from '../../components/Notice';
+import LatestVersionNotice from '../../components/LatestVersionNotice';
 import TargetCard from '../../components/procedures/TargetCard';
 import TargetImpactNotice from '../../components/procedures/TargetImpactNotice';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollBody from '../../components/ScrollBody';
 import SelectField from '../../components/SelectField';
 import { useTargetEditor } from '../../hooks/procedures/useTargetEditor';
-import { SUPERVISION_DISPLAY } from '../../types/procedures';
-
-const SUPERVISION_OPTIONS = SUPERVISION_LEVELS.map(value => ({
-  value,
-  ...SUPERVISION_DISPLAY[value],
-}));
+import {
+  SUPERVISION_DISPLAY,
+  SUPERVISION_OPTIONS,
+} from '../../types/procedures';
 
 export default function TargetForm({
   procedure,
@@ -29,12 +27,7 @@ export default function TargetForm({
     <>
       <ScrollBody>
         <TargetCard procedure={procedure} />
-        {editor.hasConflict && (
-          <Notice
-            tone="planned"
-            message="The card above shows the latest version. Saving replaces it."
-          />
-        )}
+        {editor.hasConflict && <LatestVersionNotice />}
         <FormTextField
           control={editor.control}
           name="target"

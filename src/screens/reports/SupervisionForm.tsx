@@ -1,5 +1,4 @@
 import {
-  SUPERVISION_LEVELS,
   type Procedure,
   type ReviewPrivilege,
   type Supervision,
@@ -13,6 +12,7 @@ import Card from '../../components/Card';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
+import LatestVersionNotice from '../../components/LatestVersionNotice';
 import ListRow from '../../components/ListRow';
 import ReviewHeading from '../../components/reports/ReviewHeading';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -22,7 +22,10 @@ import { useSupervisionEditor } from '../../hooks/reports/useSupervisionEditor';
 import { useCatalog } from '../../hooks/useCatalog';
 import { formatInstant } from '../../services/format';
 import type { SelectOption } from '../../types/display';
-import { SUPERVISION_DISPLAY } from '../../types/procedures';
+import {
+  SUPERVISION_DISPLAY,
+  SUPERVISION_OPTIONS,
+} from '../../types/procedures';
 
 const PROGRAM_LEVEL = 'program';
 
@@ -41,10 +44,7 @@ function listLevelOptions(
       description:
         procedure && SUPERVISION_DISPLAY[procedure.supervision].label,
     },
-    ...SUPERVISION_LEVELS.map(value => ({
-      value,
-      ...SUPERVISION_DISPLAY[value],
-    })),
+    ...SUPERVISION_OPTIONS,
   ];
 }
 
@@ -74,6 +74,7 @@ export default function SupervisionForm({
             <AppText variant="caption">{`Changed ${formatInstant(override.updatedAt)} · ${override.reason}`}</AppText>
           )}
         </Card>
+        {editor.hasConflict && <LatestVersionNotice />}
         <Controller
           control={editor.control}
           name="supervision"

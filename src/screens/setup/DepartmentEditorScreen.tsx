@@ -1,13 +1,10 @@
 import { departmentFieldsSchema } from '@wardtally/domain';
 import type { ReactElement } from 'react';
-import FormTextField from '../../components/FormTextField';
-import ScrollBody from '../../components/ScrollBody';
-import RetiredField from '../../components/setup/RetiredField';
 import { useCatalogEntryEditor } from '../../hooks/setup/useCatalogEntryEditor';
 import CatalogEditorLayout, {
   type CatalogFormProps,
 } from './CatalogEditorLayout';
-import CatalogEntryFooter from './CatalogEntryFooter';
+import CatalogEntryForm from './CatalogEntryForm';
 
 function DepartmentForm({ catalog, entryId }: CatalogFormProps): ReactElement {
   const entry = catalog.departments.find(({ id }) => id === entryId);
@@ -17,21 +14,7 @@ function DepartmentForm({ catalog, entryId }: CatalogFormProps): ReactElement {
     schema: departmentFieldsSchema,
     send: (api, edit, metadata) => api.setup.saveDepartment(edit, metadata),
   });
-  const { control } = editor;
-  return (
-    <>
-      <ScrollBody>
-        <FormTextField
-          control={control}
-          name="name"
-          label="Name"
-          autoCapitalize="words"
-        />
-        {entry && <RetiredField control={control} name="retired" />}
-      </ScrollBody>
-      <CatalogEntryFooter editor={editor} />
-    </>
-  );
+  return <CatalogEntryForm editor={editor} nameCapitalization="words" />;
 }
 
 export default function DepartmentEditorScreen(): ReactElement {

@@ -1,16 +1,13 @@
 import { procedureFieldsSchema } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import FormTextField from '../../components/FormTextField';
 import MultiSelectField from '../../components/MultiSelectField';
-import ScrollBody from '../../components/ScrollBody';
-import RetiredField from '../../components/setup/RetiredField';
 import { useCatalogEntryEditor } from '../../hooks/setup/useCatalogEntryEditor';
 import { listProcedureLocationOptions } from '../../services/setup/setupOptions';
 import CatalogEditorLayout, {
   type CatalogFormProps,
 } from './CatalogEditorLayout';
-import CatalogEntryFooter from './CatalogEntryFooter';
+import CatalogEntryForm from './CatalogEntryForm';
 import MissingSetupNotice from './MissingSetupNotice';
 
 function ProcedureForm({ catalog, entryId }: CatalogFormProps): ReactElement {
@@ -29,32 +26,24 @@ function ProcedureForm({ catalog, entryId }: CatalogFormProps): ReactElement {
     schema: procedureFieldsSchema,
     send: (api, edit, metadata) => api.setup.saveProcedure(edit, metadata),
   });
-  const { control } = editor;
   return (
-    <>
-      <ScrollBody>
-        <FormTextField control={control} name="name" label="Name" />
-        <Controller
-          control={control}
-          name="locationIds"
-          render={({ field, fieldState }) => (
-            <MultiSelectField
-              label="Where it is done"
-              hint="Residents can log it only at these locations."
-              error={fieldState.error?.message}
-              options={locationOptions}
-              values={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        {locationOptions.length === 0 && (
-          <MissingSetupNotice step="locations" />
+    <CatalogEntryForm editor={editor} nameCapitalization="sentences">
+      <Controller
+        control={editor.control}
+        name="locationIds"
+        render={({ field, fieldState }) => (
+          <MultiSelectField
+            label="Where it is done"
+            hint="Residents can log it only at these locations."
+            error={fieldState.error?.message}
+            options={locationOptions}
+            values={field.value}
+            onChange={field.onChange}
+          />
         )}
-        {entry && <RetiredField control={control} name="retired" />}
-      </ScrollBody>
-      <CatalogEntryFooter editor={editor} />
-    </>
+      />
+      {locationOptions.length === 0 && <MissingSetupNotice step="locations" />}
+    </CatalogEntryForm>
   );
 }
 
