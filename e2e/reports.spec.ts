@@ -74,7 +74,7 @@ test('One action reminds those who are behind on hours', async () => {
   );
 });
 
-test('A trainee sees the supervision level that the coordinator set', async ({
+test('A trainee sees the supervision level and reason that the coordinator set', async ({
   database,
   program,
   openApp,
@@ -90,14 +90,14 @@ test('A trainee sees the supervision level that the coordinator set', async ({
   await getControl(page, 'Reason', 'textbox').fill('Signed off in December');
   await tapControl(page, 'Save');
   await expect(
-    getVisibleText(page, 'Own level: Signed off in December'),
+    getVisibleText(page, 'Level set by a coordinator: Signed off in December'),
   ).toBeVisible();
 
   const residentPage = await openApp(compliantResident);
   await openTile(residentPage, 'Privileges');
 
   await expect(residentPage.getByTestId('privilege')).toContainText(
-    'Oversight',
+    /Oversight.*Signed off in December/,
   );
 });
 

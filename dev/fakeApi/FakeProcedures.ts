@@ -115,6 +115,7 @@ export class FakeProcedures {
         completed,
         status: getPrivilegeStatus(completed, target),
         supervision,
+        supervisionReason: null,
       };
     });
   }

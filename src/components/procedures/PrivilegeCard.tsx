@@ -10,6 +10,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Column from '../Column';
 import ListRow from '../ListRow';
+import Notice from '../Notice';
 import ProgressBar from '../ProgressBar';
 import Row from '../Row';
 import StatusPill from '../StatusPill';
@@ -63,6 +64,13 @@ function PrivilegeCard({
         <AppText variant="rowTitle">{completed} completed</AppText>
       )}
       <AppText variant="caption">{supervision.description}</AppText>
+      {privilege.supervisionReason ? (
+        <Notice
+          tone="brand"
+          icon="account-check-outline"
+          message={`Level set by a coordinator: ${privilege.supervisionReason}`}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -98,7 +98,7 @@ export default function SupervisionForm({
           control={editor.control}
           name="reason"
           label="Reason"
-          hint="The trainee can read this in their review packet."
+          hint="The trainee sees this under Privileges and in their review packet."
           multiline
         />
       </ScrollBody>

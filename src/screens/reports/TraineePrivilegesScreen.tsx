@@ -1,7 +1,5 @@
 import type { Privilege } from '@wardtally/domain';
 import { useCallback, type ReactElement } from 'react';
-import Column from '../../components/Column';
-import Notice from '../../components/Notice';
 import PrivilegeCard from '../../components/procedures/PrivilegeCard';
 import Screen from '../../components/Screen';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
@@ -26,20 +24,11 @@ export default function TraineePrivilegesScreen(): ReactElement {
           `${procedureId}:${departmentId}`
         }
         renderItem={privilege => (
-          <Column gap="xs">
-            <PrivilegeCard
-              privilege={privilege}
-              showsDepartment
-              onOpen={openEditor}
-            />
-            {privilege.override?.supervision && (
-              <Notice
-                tone="brand"
-                icon="account-check-outline"
-                message={`Own level: ${privilege.override.reason}`}
-              />
-            )}
-          </Column>
+          <PrivilegeCard
+            privilege={privilege}
+            showsDepartment
+            onOpen={openEditor}
+          />
         )}
         emptyState={{
           icon: 'shield-outline',

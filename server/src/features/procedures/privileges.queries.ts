@@ -25,12 +25,14 @@ export async function listTraineePrivileges(
       from users join procedures using ("programId")
       where users.id = ${userId} and not procedures.retired
     ), overrides as (
-      select "procedureId", supervision from supervision_overrides where "userId" = ${userId}
+      select "procedureId", supervision, reason from supervision_overrides
+      where "userId" = ${userId} and supervision is not null
     )
     select "procedureId", procedures.name as "procedureName",
       "departmentId", departments.name as "departmentName",
       coalesce(completed, 0) as completed, procedures.target,
-      coalesce(overrides.supervision, procedures.supervision) as supervision
+      coalesce(overrides.supervision, procedures.supervision) as supervision,
+      overrides.reason as "supervisionReason"
     from counts
     full join home_procedures using ("procedureId", "departmentId")
     left join overrides using ("procedureId")

@@ -4,7 +4,6 @@ import {
   SYNCED_LATE_LABEL,
   type Attendance,
   type Privilege,
-  type ReviewPrivilege,
 } from '@wardtally/domain';
 
 /** Formats "did_not_work" as "Did not work". */
@@ -14,13 +13,6 @@ export function formatEnumValue(value: string): string {
 
 export function formatPrivilegeStatus({ target, status }: Privilege): string {
   return target > 0 ? PRIVILEGE_STATUS_LABELS[status] : NO_TARGET_LABEL;
-}
-
-/** Returns null unless the trainee currently has a level of their own. */
-export function getOverrideReason({
-  override,
-}: ReviewPrivilege): string | null {
-  return override?.supervision ? override.reason : null;
 }
 
 export function formatAttendanceStatus(attendance: Attendance | null): string {

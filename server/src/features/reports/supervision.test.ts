@@ -31,8 +31,12 @@ function putOverride(overrides = {}, user = coordinator) {
   );
 }
 
+async function getPrivilege(trainee) {
+  return (await trainee.api.get('/api/privileges')).body.items[0];
+}
+
 async function getSupervision(trainee) {
-  return (await trainee.api.get('/api/privileges')).body.items[0].supervision;
+  return (await getPrivilege(trainee)).supervision;
 }
 
 it('changes the level of that trainee only', async () => {
@@ -47,6 +51,19 @@ it('returns the trainee to the procedure’s level', async () => {
   await putOverride({ supervision: null, version: 1 });
 
   expect(await getSupervision(resident)).toBe('direct');
+});
+
+it('lists the reason with the trainee’s privilege', async () => {
+  await putOverride();
+
+  expect((await getPrivilege(resident)).supervisionReason).toBe('Signed off');
+});
+
+it('lists no reason after a return to the procedure’s level', async () => {
+  await putOverride();
+  await putOverride({ supervision: null, version: 1 });
+
+  expect((await getPrivilege(resident)).supervisionReason).toBeNull();
 });
 
 it('prints the reason in the packet', async () => {

@@ -5,11 +5,7 @@ import {
   SUPERVISION_LABELS,
   type ReviewPrivilege,
 } from '@wardtally/domain';
-import {
-  formatAttendanceStatus,
-  formatPrivilegeStatus,
-  getOverrideReason,
-} from '../labels';
+import { formatAttendanceStatus, formatPrivilegeStatus } from '../labels';
 import { drawHeading, type Pdf } from './layout';
 import { formatDate, type Packet } from './packet';
 import { drawTable, type TableColumn } from './table';
@@ -32,7 +28,7 @@ const ATTENDANCE_COLUMNS: TableColumn[] = [
 
 function listPrivilegeCells(privilege: ReviewPrivilege): string[] {
   const supervision = SUPERVISION_LABELS[privilege.supervision];
-  const reason = getOverrideReason(privilege);
+  const reason = privilege.supervisionReason;
   return [
     privilege.procedureName,
     privilege.departmentName,

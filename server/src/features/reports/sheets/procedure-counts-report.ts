@@ -1,5 +1,5 @@
 import { SUPERVISION_LABELS } from '@wardtally/domain';
-import { formatPrivilegeStatus, getOverrideReason } from '../labels';
+import { formatPrivilegeStatus } from '../labels';
 import { listReviewPrivileges } from '../queries/procedures.queries';
 import type { TraineeReport } from './trainee-report';
 
@@ -31,7 +31,7 @@ export const PROCEDURE_COUNTS_REPORT: TraineeReport = {
       privilege.target || null,
       formatPrivilegeStatus(privilege),
       SUPERVISION_LABELS[privilege.supervision],
-      getOverrideReason(privilege),
+      privilege.supervisionReason,
     ]);
   },
 };
