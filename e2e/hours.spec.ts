@@ -203,3 +203,15 @@ test('the sample resident opens a violation and sees its entries', async ({
   await expect(getControl(page, /^11:00 – 23:00 Trauma Bay/)).toBeVisible();
   await expect(getControl(page, /^05:30 – 18:00 Main OR/)).toBeVisible();
 });
+
+test('the sample coordinator reads the history of the sample hours', async ({
+  openApp,
+}) => {
+  const page = await openApp({ email: 'coordinator@example.org' });
+
+  await tapControl(page, /Recent violations/);
+  await tapControl(page, /^Maya Okafor/);
+  await tapControl(page, /^History of hours/);
+
+  await expect(getVisibleText(page, 'By Maya Okafor').first()).toBeVisible();
+});

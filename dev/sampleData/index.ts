@@ -2,6 +2,7 @@ import type { Queryable } from '../../server/src/db/database';
 import { toLocalDateTime } from '../../server/src/time-zones';
 import { insertProgram, insertUser } from '../database/records';
 import type { SampleContext } from './context';
+import { insertSampleHourHistory } from './hourHistory';
 import { insertSampleHours } from './hours';
 import { SAMPLE_PEOPLE } from './people';
 import { MEDICINE_PROGRAM, SURGERY_PROGRAM } from './programs';
@@ -40,6 +41,7 @@ export function loadSampleData(database: Queryable, now: Date): Promise<void> {
     }
     const context = await insertAccounts(transaction, now);
     await insertSampleHours(context);
+    await insertSampleHourHistory(context);
     await insertSampleProcedures(context);
     await insertSampleEvaluations(context);
     await insertSampleObservations(context);
