@@ -8,6 +8,7 @@ import { MEDICINE_PROGRAM } from '../dev/sampleData/programs';
 import { expectAccessible } from './support/accessibility';
 import {
   getControl,
+  getVisibleText,
   openFromMenu,
   pickDateTime,
   selectOption,
@@ -159,6 +160,25 @@ test.describe('accessible to a resident:', () => {
     await pickDateTime(page, 'First day', getDate(3));
     await discardForm(page);
     await checkMenuScreen(page, 'Settings');
+  });
+
+  test('a failed item and its discard dialog', async () => {
+    await openFromMenu(page, 'Looking ahead');
+    await checkAfterTap(page, /^Leave/);
+    await page.context().setOffline(true);
+    await tapControl(page, 'Mark as leave');
+    await openFromMenu(page, 'Settings');
+    await page.route('**/api/leave-days', route =>
+      route.fulfill({
+        status: 400,
+        json: { code: 'invalid_request', message: 'The request is malformed.' },
+      }),
+    );
+    await page.context().setOffline(false);
+
+    await expect(getVisibleText(page, 'Needs attention')).toBeVisible();
+    await expectAccessible(page);
+    await checkDialog(page, 'Discard');
   });
 
   test('privileges', async () => {

@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibility';
 import {
   getControl,
   getVisibleText,
@@ -74,6 +75,19 @@ test("a passkey is rejected with another account's email", async ({
   await tapControl(page, 'Use a passkey');
 
   await expect(getVisibleText(page, /passkey was not accepted/)).toBeVisible();
+});
+
+test('a passkey and its removal dialog are accessible', async ({
+  passkeyPage: page,
+}) => {
+  await expectAccessible(page);
+
+  await tapControl(page, /^Remove passkey/);
+
+  await expect(
+    getControl(page, 'Remove this passkey?', 'heading'),
+  ).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a removed passkey is rejected', async ({ passkeyPage: page }) => {
