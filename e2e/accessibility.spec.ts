@@ -329,6 +329,7 @@ test.describe('accessible to a coordinator:', () => {
     await checkDialog(page, 'New form', 'Close');
     await checkAfterTap(page, /^Shift feedback/);
     await checkDialog(page, 'Retire');
+    await checkDialog(page, 'Remove question 1');
     await tapControl(page, 'Add question');
     await discardForm(page);
   });

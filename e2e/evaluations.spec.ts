@@ -177,7 +177,8 @@ test.describe('the form editor', () => {
 
   test('saves moved and removed questions', async () => {
     await tapControl(page, 'Move up: Question 3');
-    await tapControl(page, 'Remove: Question 1');
+    await tapControl(page, 'Remove question 1');
+    await tapInDialog(page, 'Remove');
     await tapControl(page, 'Save form');
 
     await tapControl(page, /^Shift feedback.*2 questions/);
@@ -185,6 +186,25 @@ test.describe('the form editor', () => {
     await expect(getControl(page, 'Question 1', 'textbox')).toHaveValue(
       'One thing to try on the next shift',
     );
+  });
+
+  test('keeps a typed question when its removal is cancelled', async () => {
+    const questionInput = getControl(page, 'Question 3', 'textbox');
+    await questionInput.fill('What went well?');
+
+    await tapControl(page, 'Remove question 3');
+    await expect(page.getByRole('dialog')).toContainText('What went well?');
+    await tapInDialog(page, 'Cancel');
+
+    await expect(questionInput).toHaveValue('What went well?');
+  });
+
+  test('removes a blank question without asking', async () => {
+    await tapControl(page, 'Add question');
+
+    await tapControl(page, 'Remove question 4');
+
+    await expect(page.getByTestId(/^question-/)).toHaveCount(3);
   });
 
   test('marks a blank question', async () => {

@@ -230,6 +230,7 @@ test.describe('the coordinator of a new program', () => {
     await getControl(page, 'Code', 'textbox').fill('GS 1');
     await getControl(page, 'Title', 'textbox').fill('Hernia repair');
     await tapControl(page, 'Remove level 1');
+    await tapInDialog(page, 'Remove');
     await tapControl(page, 'Save');
 
     await tapControl(page, 'Hernia repair GS 1 · 3 levels');

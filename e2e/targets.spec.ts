@@ -5,6 +5,7 @@ import {
   openTile,
   selectOption,
   tapControl,
+  tapInDialog,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
@@ -89,6 +90,17 @@ test('the preview shows an unsaved field', async () => {
   await tapControl(page, 'Preview', 'tab');
 
   await expect(getControl(page, 'Side', 'radiogroup')).toHaveText('LeftRight');
+});
+
+test('an unsaved field is removed after a confirmation', async () => {
+  await addSideField();
+
+  await tapControl(page, 'Remove this field');
+  await tapInDialog(page, 'Remove');
+
+  await expect(page.getByTestId('log-field').last()).toContainText(
+    'Follow-up date',
+  );
 });
 
 test('added, reordered, required and retired fields reach the logger', async ({

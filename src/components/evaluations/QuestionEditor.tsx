@@ -1,6 +1,6 @@
 import { EVALUATION_SCALE_MAX } from '@wardtally/domain';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { EvaluationFormControl } from '../../hooks/evaluations/useEvaluationFormEditor';
 import { QUESTION_KIND_OPTIONS } from '../../types/evaluations';
@@ -8,6 +8,7 @@ import Card from '../Card';
 import ChipGroup from '../ChipGroup';
 import FormTextField from '../FormTextField';
 import IconButton from '../IconButton';
+import RemoveButton from '../RemoveButton';
 import Row from '../Row';
 import SelectField from '../SelectField';
 
@@ -42,6 +43,7 @@ export default function QuestionEditor({
     control,
     name: `questions.${index}.scaleMax`,
   }).field;
+  const text = useWatch({ control, name: `questions.${index}.text` });
   const label = `Question ${index + 1}`;
   return (
     <Card testID={`question-${index + 1}`}>
@@ -82,10 +84,10 @@ export default function QuestionEditor({
             onPress={() => onMove(index, index + 1)}
           />
         </Row>
-        <IconButton
-          icon="trash-can-outline"
-          label={`Remove: ${label}`}
-          onPress={() => onRemove(index)}
+        <RemoveButton
+          itemLabel={`question ${index + 1}`}
+          itemText={text}
+          onRemove={() => onRemove(index)}
         />
       </Row>
     </Card>

@@ -1,6 +1,6 @@
 import { MAX_EPA_LEVELS, MIN_EPA_LEVELS } from '@wardtally/domain';
 import type { ReactElement } from 'react';
-import { useFieldArray, type Control } from 'react-hook-form';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import type {
@@ -12,7 +12,7 @@ import Button from '../Button';
 import Card from '../Card';
 import Column from '../Column';
 import FormTextField from '../FormTextField';
-import IconButton from '../IconButton';
+import RemoveButton from '../RemoveButton';
 import Row from '../Row';
 
 interface EpaLevelFieldsProps {
@@ -23,6 +23,7 @@ export default function EpaLevelFields({
   control,
 }: EpaLevelFieldsProps): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'levels' });
+  const levels = useWatch({ control, name: 'levels' });
   return (
     <Card>
       <AppText variant="caption">
@@ -42,11 +43,11 @@ export default function EpaLevelFields({
             />
           </Column>
           <View style={styles.removeButton}>
-            <IconButton
-              icon="trash-can-outline"
-              label={`Remove level ${index + 1}`}
+            <RemoveButton
+              itemLabel={`level ${index + 1}`}
+              itemText={levels[index]?.label ?? ''}
               isDisabled={fields.length <= MIN_EPA_LEVELS}
-              onPress={() => remove(index)}
+              onRemove={() => remove(index)}
             />
           </View>
         </Row>

@@ -13,6 +13,7 @@ import Column from '../Column';
 import Field from '../Field';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
+import RemoveButton from '../RemoveButton';
 import Row from '../Row';
 import TextField from '../TextField';
 
@@ -25,6 +26,8 @@ interface LogFieldCardProps {
   draft: LogFieldDraft;
   labelError?: string;
   optionsError?: string;
+  /** A saved field can be restored after `onRetire`; a new one is lost. */
+  isSaved: boolean;
   isExpanded: boolean;
   isFirst: boolean;
   isLast: boolean;
@@ -38,6 +41,7 @@ export default function LogFieldCard({
   draft,
   labelError,
   optionsError,
+  isSaved,
   isExpanded,
   isFirst,
   isLast,
@@ -109,12 +113,20 @@ export default function LogFieldCard({
                 onChange({ ...draft, required: isChecked })
               }
             />
-            <Button
-              label="Retire field"
-              variant="dangerOutline"
-              isCompact
-              onPress={onRetire}
-            />
+            {isSaved ? (
+              <Button
+                label="Retire field"
+                variant="dangerOutline"
+                isCompact
+                onPress={onRetire}
+              />
+            ) : (
+              <RemoveButton
+                itemLabel="this field"
+                itemText={draft.label || draft.options}
+                onRemove={onRetire}
+              />
+            )}
           </Row>
         </Column>
       )}

@@ -20,6 +20,7 @@ export interface LogFieldsEditor {
   errors: FieldErrors<{ fields: LogFieldDraft[] }>;
   /** The saved fields that saving would retire. */
   retiredFields: LogField[];
+  isFieldSaved(key: string): boolean;
   expandedKey: string | undefined;
   toggleExpanded(key: string): void;
   addField(): void;
@@ -84,6 +85,7 @@ export function useLogFieldsEditor(catalog: Catalog): LogFieldsEditor {
     retiredFields: savedSet.fields.filter(
       field => !drafts.some(draft => draft.key === field.key),
     ),
+    isFieldSaved: key => savedSet.fields.some(field => field.key === key),
     expandedKey,
     toggleExpanded: key =>
       setExpandedKey(key === expandedKey ? undefined : key),

@@ -32,6 +32,7 @@ export default function LogFieldList({
             draft={draft}
             labelError={errors.fields?.[index]?.label?.message}
             optionsError={getOptionsMessage(errors.fields?.[index]?.options)}
+            isSaved={editor.isFieldSaved(draft.key)}
             isExpanded={draft.key === editor.expandedKey}
             isFirst={index === 0}
             isLast={index === drafts.length - 1}
