@@ -225,6 +225,17 @@ test.describe('the coordinator of a new program', () => {
     await expect(getVisibleText(page, 'Starter set')).toBeHidden();
   });
 
+  test('is told of an invalid field that is out of view', async () => {
+    await tapControl(page, 'New activity');
+    await getControl(page, 'Code', 'textbox').fill('GS 1');
+    await getControl(page, 'Title', 'textbox').fill('Hernia repair');
+    await tapControl(page, 'Add a level');
+
+    await tapControl(page, 'Save');
+
+    await expect(getVisibleText(page, /needs your attention/)).toBeInViewport();
+  });
+
   test('creates an activity and retires it', async () => {
     await tapControl(page, 'New activity');
     await getControl(page, 'Code', 'textbox').fill('GS 1');

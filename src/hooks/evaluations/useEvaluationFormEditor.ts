@@ -37,7 +37,8 @@ export interface EvaluationFormEditor {
   savedForm: EvaluationForm | undefined;
   isDirty: boolean;
   isPending: boolean;
-  validationMessage?: string;
+  /** An error of the list as a whole, such as having no question. */
+  questionListError?: string;
   error: Error | null;
   saveForm(): void;
   changeStatus(action: 'retire' | 'restore'): void;
@@ -111,10 +112,7 @@ export function useEvaluationFormEditor(
     savedForm,
     isDirty: formState.isDirty,
     isPending: save.isPending || statusChange.isPending,
-    validationMessage:
-      errors.name || questionsError
-        ? (questionsError?.message ?? 'Check the fields marked in red.')
-        : undefined,
+    questionListError: questionsError?.message,
     error: save.error ?? statusChange.error,
     saveForm: handleSubmit(fields =>
       save.run({ ...fields, version: baseVersion }),

@@ -15,6 +15,7 @@ import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import QuestionEditor from '../../components/evaluations/QuestionEditor';
 import Field from '../../components/Field';
+import FormErrorsNotice from '../../components/FormErrorsNotice';
 import FormTextField from '../../components/FormTextField';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -95,8 +96,10 @@ export default function EvaluationFormEditorScreen(): ReactElement {
         />
       </ScrollBody>
       <ScreenFooter>
-        {editor.validationMessage && (
-          <Notice tone="problem" message={editor.validationMessage} />
+        {editor.questionListError ? (
+          <Notice tone="problem" message={editor.questionListError} />
+        ) : (
+          <FormErrorsNotice control={control} />
         )}
         <ErrorNotice error={editor.error}>
           {editor.loadLatest && (

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
+import FormErrorsNotice from '../../components/FormErrorsNotice';
 import FormTextField from '../../components/FormTextField';
 import EpaLevelFields from '../../components/observations/EpaLevelFields';
 import Screen from '../../components/Screen';
@@ -45,6 +46,7 @@ export default function EpaEditorScreen(): ReactElement {
         )}
       </ScrollBody>
       <ScreenFooter>
+        <FormErrorsNotice control={control} />
         <ErrorNotice error={editor.saveError}>
           {editor.isStale && (
             <Button

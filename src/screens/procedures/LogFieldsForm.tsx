@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import DiscardDialog from '../../components/DiscardDialog';
 import EmptyState from '../../components/EmptyState';
 import ErrorNotice from '../../components/ErrorNotice';
+import InvalidFormNotice from '../../components/InvalidFormNotice';
 import Notice from '../../components/Notice';
 import ProgramLogFields from '../../components/procedures/ProgramLogFields';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -81,6 +82,7 @@ export default function LogFieldsForm({
           </Notice>
         ) : (
           <>
+            {editor.errors.fields && <InvalidFormNotice />}
             <ErrorNotice error={editor.error} />
             <Button
               label="Save fields"

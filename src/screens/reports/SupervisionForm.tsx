@@ -11,6 +11,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
+import FormErrorsNotice from '../../components/FormErrorsNotice';
 import FormTextField from '../../components/FormTextField';
 import LatestVersionNotice from '../../components/LatestVersionNotice';
 import ListRow from '../../components/ListRow';
@@ -103,6 +104,7 @@ export default function SupervisionForm({
         />
       </ScrollBody>
       <ScreenFooter>
+        <FormErrorsNotice control={editor.control} />
         <ErrorNotice error={editor.error} />
         <Button
           label="Save"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
+import FormErrorsNotice from '../../components/FormErrorsNotice';
 import FormTextField from '../../components/FormTextField';
 import LoadFallback from '../../components/LoadFallback';
 import Screen from '../../components/Screen';
@@ -51,6 +52,7 @@ function AddPeopleForm({ catalog }: { catalog: Catalog }): ReactElement {
         />
       </ScrollBody>
       <ScreenFooter>
+        <FormErrorsNotice control={control} />
         <ErrorNotice error={enrolment.error} />
         <Button
           label={
