@@ -13,6 +13,7 @@ interface DateTimeFieldProps
     Pick<DateTimePickerProps, 'mode' | 'minDate' | 'maxDate'> {
   /** YYYY-MM-DD in date mode and HH:mm in time mode. */
   value: string | undefined;
+  formatDate?(date: string): string;
   onChange(value: string): void;
 }
 
@@ -21,6 +22,7 @@ export default function DateTimeField({
   value,
   minDate,
   maxDate,
+  formatDate = formatLongDate,
   onChange,
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
@@ -36,7 +38,7 @@ export default function DateTimeField({
     <>
       <PickerField
         {...fieldProps}
-        valueText={value && mode === 'date' ? formatLongDate(value) : value}
+        valueText={value && mode === 'date' ? formatDate(value) : value}
         icon={mode === 'date' ? 'calendar' : 'clock-outline'}
         onPress={picker.open}
       />

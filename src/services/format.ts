@@ -13,7 +13,12 @@ const RELATIVE_DAY_LABELS: Record<number, string | undefined> = {
 /** "Wednesday, January 6", or "Wed, Dec 30, 2026" outside the current year. */
 export function formatLongDate(date: string): string {
   const day = parseISO(date);
-  return format(day, isThisYear(day) ? 'EEEE, MMMM d' : 'EEE, MMM d, yyyy');
+  return isThisYear(day) ? format(day, 'EEEE, MMMM d') : formatFullDate(date);
+}
+
+/** "Wed, Jan 6, 2027" */
+export function formatFullDate(date: string): string {
+  return format(parseISO(date), 'EEE, MMM d, yyyy');
 }
 
 /** "Wed, Jan 6" */

@@ -4,6 +4,7 @@ import {
   type DateRange,
 } from '@wardtally/domain';
 import type { ReactElement } from 'react';
+import { formatFullDate } from '../../services/format';
 import { REPORT_PERIOD_OPTIONS } from '../../services/reports/reportPeriods';
 import ChipGroup from '../ChipGroup';
 import DateTimeField from '../DateTimeField';
@@ -37,6 +38,7 @@ export default function ReportRangeFields({
         label="First day"
         mode="date"
         value={range.from}
+        formatDate={formatFullDate}
         maxDate={today}
         onChange={from => onChange({ ...range, from })}
       />
@@ -44,6 +46,7 @@ export default function ReportRangeFields({
         label="Last day"
         mode="date"
         value={range.to}
+        formatDate={formatFullDate}
         error={error}
         onChange={to => onChange({ ...range, to })}
       />

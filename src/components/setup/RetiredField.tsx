@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   useController,
+  type FieldPath,
   type FieldValues,
   type UseControllerProps,
 } from 'react-hook-form';
@@ -8,8 +9,8 @@ import AppText from '../AppText';
 import Checkbox from '../Checkbox';
 import Column from '../Column';
 
-export default function RetiredField<Values extends FieldValues>(
-  controllerProps: UseControllerProps<Values>,
+export default function RetiredField<Values extends FieldValues, Output>(
+  controllerProps: UseControllerProps<Values, FieldPath<Values>, Output>,
 ): ReactElement {
   const { field } = useController(controllerProps);
   return (

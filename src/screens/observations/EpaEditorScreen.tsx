@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import Button from '../../components/Button';
-import Checkbox from '../../components/Checkbox';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormErrorsNotice from '../../components/FormErrorsNotice';
@@ -10,6 +8,7 @@ import EpaLevelFields from '../../components/observations/EpaLevelFields';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollBody from '../../components/ScrollBody';
+import RetiredField from '../../components/setup/RetiredField';
 import { useEpaEditor } from '../../hooks/observations/useEpaEditor';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -31,19 +30,7 @@ export default function EpaEditorScreen(): ReactElement {
         />
         <FormTextField control={control} name="title" label="Title" />
         <EpaLevelFields control={control} />
-        {epa && (
-          <Controller
-            control={control}
-            name="retired"
-            render={({ field }) => (
-              <Checkbox
-                label="Retired: not offered for new observations"
-                isChecked={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        )}
+        {epa && <RetiredField control={control} name="retired" />}
       </ScrollBody>
       <ScreenFooter>
         <FormErrorsNotice control={control} />
