@@ -76,6 +76,12 @@ describe('results', () => {
     expect(screen.getByText(/^This code has expired/)).toBeOnTheScreen();
   });
 
+  it('says what to do after any other code', async () => {
+    await readCode(MENU_URL);
+
+    expect(screen.getByText(/^Scan the code shown/)).toBeOnTheScreen();
+  });
+
   it('turns "Waiting to sync" into the result of a slow response', async () => {
     device.server.network.latencyMs = 5000;
 

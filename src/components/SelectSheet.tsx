@@ -77,7 +77,7 @@ export default function SelectSheet<Value extends string>({
         <AppText isCentered style={styles.option}>
           {query
             ? 'Nothing matches that search.'
-            : 'Your program has not set up any yet.'}
+            : 'Your program has not set up any yet. A coordinator can add them.'}
         </AppText>
       )}
     </BottomSheet>

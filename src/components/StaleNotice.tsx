@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { LoadState } from '../types/loadState';
-import Button from './Button';
 import Notice from './Notice';
+import RetryButton from './RetryButton';
 
 /** Says that cached data could not be updated. Offline, the header says so. */
 export default function StaleNotice({
@@ -20,12 +20,7 @@ export default function StaleNotice({
       icon="cloud-alert-outline"
       message="Could not update. This is the last copy on this phone."
     >
-      <Button
-        label="Retry"
-        variant="secondary"
-        isCompact
-        onPress={loadState.reload}
-      />
+      <RetryButton onRetry={loadState.reload} />
     </Notice>
   );
 }

@@ -9,7 +9,10 @@ export function toError(thrown: unknown): Error {
 
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) {
-    return error.message;
+    // The message of a 500 does not say what to do next.
+    return error.status === 500
+      ? `${error.message} Try again in a moment.`
+      : error.message;
   }
   if (error instanceof NetworkError) {
     return 'This needs a connection. Check your signal and try again.';

@@ -1,9 +1,9 @@
 import { formatCount, type TargetImpact } from '@wardtally/domain';
 import type { ReactElement } from 'react';
 import type { LoadState } from '../../types/loadState';
-import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
 import Notice from '../Notice';
+import RetryButton from '../RetryButton';
 
 interface TargetImpactNoticeProps {
   impact: TargetImpact | undefined;
@@ -34,12 +34,7 @@ export default function TargetImpactNotice({
   if (loadState.error) {
     return (
       <ErrorNotice error={loadState.error}>
-        <Button
-          label="Retry"
-          variant="secondary"
-          isCompact
-          onPress={loadState.reload}
-        />
+        <RetryButton onRetry={loadState.reload} />
       </ErrorNotice>
     );
   }

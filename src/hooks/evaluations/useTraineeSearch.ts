@@ -11,6 +11,7 @@ export interface TraineeSearch {
   trainees: Person[];
   isLoading: boolean;
   error: Error | null;
+  reload(): Promise<unknown>;
   hint?: string;
 }
 
@@ -46,6 +47,7 @@ export function useTraineeSearch(
     trainees,
     isLoading: !results.hasData && !results.error,
     error: results.hasData ? null : results.error,
+    reload: results.reload,
     hint: getHint(),
   };
 }

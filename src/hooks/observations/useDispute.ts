@@ -24,5 +24,11 @@ export function useDispute(): Dispute {
       cacheObservation(queryClient, observation);
     },
   });
-  return { dialog, submit };
+
+  function openDialog(): void {
+    submit.clearError();
+    dialog.open();
+  }
+
+  return { dialog: { ...dialog, open: openDialog }, submit };
 }

@@ -16,35 +16,30 @@ import ScreenFooter from '../../components/ScreenFooter';
 import ScrollBody from '../../components/ScrollBody';
 import SelectField from '../../components/SelectField';
 import { useAssignmentEditor } from '../../hooks/evaluations/useAssignmentEditor';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { toFormOption } from '../../services/evaluations/evaluationText';
 import type { SelectOption } from '../../types/display';
 import { ROLE_LABELS } from '../../types/roles';
 import { toPersonOption } from '../../services/catalog';
+import MissingSetupNotice from '../setup/MissingSetupNotice';
 
 function toEvaluatorOption(member: ProgramMember): SelectOption {
   return { ...toPersonOption(member), description: ROLE_LABELS[member.role] };
 }
 
 export default function AssignEvaluationsScreen(): ReactElement {
-  const navigation = useAppNavigation();
   const editor = useAssignmentEditor();
   const { values, patchValues, form, pairCount } = editor;
   return (
     <Screen title="Assign a form">
       <ScrollBody loadState={editor.loadState}>
-        {editor.forms.length === 0 && (
-          <Notice tone="planned" message="Your program has no forms yet.">
-            <Button
-              label="Set up forms"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate('EvaluationForms')}
-            />
-          </Notice>
-        )}
+        {editor.forms.length === 0 && <MissingSetupNotice step="forms" />}
         <SelectField
           label="Form"
+          hint={
+            form
+              ? undefined
+              : 'Next you choose who evaluates whom, and by when.'
+          }
           options={editor.forms.map(toFormOption)}
           value={values.formId}
           onChange={formId => patchValues({ formId })}

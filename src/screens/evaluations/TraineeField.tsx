@@ -8,6 +8,7 @@ import ErrorNotice from '../../components/ErrorNotice';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import PickerField from '../../components/PickerField';
+import RetryButton from '../../components/RetryButton';
 import SearchField from '../../components/SearchField';
 import Touchable from '../../components/Touchable';
 import { colors, spacing } from '../../config/theme';
@@ -63,6 +64,7 @@ export default function TraineeField({
         onClose={sheet.close}
         onHidden={() => setSearchText('')}
       >
+        {search.hint && <AppText variant="caption">{search.hint}</AppText>}
         <Column>
           {search.trainees.map(trainee => (
             <Touchable
@@ -81,12 +83,9 @@ export default function TraineeField({
         {search.isLoading && (
           <ActivityIndicator color={colors.brand} aria-label="Searching" />
         )}
-        <ErrorNotice error={search.error} />
-        {search.hint && (
-          <AppText variant="caption" isCentered>
-            {search.hint}
-          </AppText>
-        )}
+        <ErrorNotice error={search.error}>
+          <RetryButton onRetry={search.reload} />
+        </ErrorNotice>
       </BottomSheet>
     </>
   );

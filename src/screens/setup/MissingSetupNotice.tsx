@@ -7,6 +7,7 @@ const MESSAGES = {
   locations: 'Your program has no locations yet.',
   trainees: 'Your program has no residents or fellows yet.',
   faculty: 'Your program has no active faculty.',
+  forms: 'Your program has no forms yet.',
 };
 
 /** For a form whose picker is empty until `step` of the set-up is done. */

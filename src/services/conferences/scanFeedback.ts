@@ -15,6 +15,9 @@ export const WAITING_FEEDBACK: ScanFeedback = {
     'Your scan is saved on this phone and has not been checked yet. Open Wardtally with signal within 24 hours to send it.',
 };
 
+const FAILURE_ADVICE =
+  'Scan the code shown at the conference, or ask your coordinator to mark you present.';
+
 export function buildResultFeedback({
   outcome,
   message,
@@ -31,6 +34,6 @@ export function buildResultFeedback({
 
 /** The second line of `message`, if there is one, explains the first. */
 export function buildFailureFeedback(message: string): ScanFeedback {
-  const [title, detail] = message.split('\n');
+  const [title, detail = FAILURE_ADVICE] = message.split('\n');
   return { status: 'failed', title, detail };
 }
