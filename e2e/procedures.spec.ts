@@ -146,3 +146,19 @@ test('scrolling loads the next page of logs', async ({ openApp, database }) => {
     expect(await getControl(page, /Trauma Bay/).isVisible()).toBe(true);
   }).toPass();
 });
+
+test('the search field of a picker stays in place while it filters', async ({
+  openApp,
+}) => {
+  const page = await openApp(resident);
+  await openLogger(page);
+  await tapControl(page, /^Location:/);
+  const searchInput = page.getByLabel('Search', { exact: true });
+  await searchInput.tap();
+  const initialBox = await searchInput.boundingBox();
+
+  await searchInput.fill('trauma');
+
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(1);
+  expect(await searchInput.boundingBox()).toEqual(initialBox);
+});

@@ -1,5 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../config/theme';
 import AppText from './AppText';
@@ -14,6 +19,8 @@ export interface BottomSheetProps extends PropsWithChildren {
   /** `header` and `footer` stay in place while `children` scroll. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Keeps the current height, so that filtering does not move `header`. */
+  isHeightLocked?: boolean;
   onClose(): void;
   onHidden?(): void;
 }
@@ -22,10 +29,19 @@ export default function BottomSheet({
   title,
   header,
   footer,
+  isHeightLocked,
   children,
   ...overlayProps
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState<number>();
+
+  function measureSheet({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isHeightLocked) {
+      setHeight(nativeEvent.layout.height);
+    }
+  }
+
   return (
     <Overlay
       {...overlayProps}
@@ -35,7 +51,12 @@ export default function BottomSheet({
     >
       <Column
         gap="md"
-        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
+        onLayout={measureSheet}
+        style={[
+          styles.sheet,
+          { paddingBottom: insets.bottom + spacing.lg },
+          isHeightLocked && { height },
+        ]}
       >
         <Row isSpread>
           <AppText variant="title" role="heading">

@@ -40,6 +40,7 @@ export default function SelectSheet<Value extends string>({
   return (
     <BottomSheet
       {...sheetProps}
+      isHeightLocked={query !== ''}
       onHidden={() => setQuery('')}
       header={
         options.length >= MIN_OPTIONS_FOR_SEARCH && (
