@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../config/theme';
+import { colors, sizes, spacing } from '../config/theme';
 import type { SelectOption } from '../types/display';
 import AppText from './AppText';
 import Row from './Row';
@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.xs,
-    borderRadius: radii.round,
+    // A fully round border would cut the corners of a wrapped label.
+    borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,

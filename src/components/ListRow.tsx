@@ -7,14 +7,28 @@ import Column from './Column';
 import IconBox from './IconBox';
 import Row from './Row';
 
-// With less room than this, `children` move to a second line.
 const MIN_TEXT_WIDTH = 104;
+// The width beside the icon of a card on a 320 pt screen.
+const MAX_RESERVED_WIDTH = 216;
+const MEAN_TITLE_CHARACTER_WIDTH = 8;
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+}
+
+/** With less room than this, `children` move to a second line. */
+function getMinTextWidth(title: string): number {
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  const wordWidths = title
+    .split(/[\s-]/)
+    .map(word => word.length * MEAN_TITLE_CHARACTER_WIDTH);
+  return Math.min(
+    Math.max(MIN_TEXT_WIDTH * fontScale, ...wordWidths),
+    MAX_RESERVED_WIDTH,
+  );
 }
 
 /** The heading of a card. `children`, such as a pill, go on the right. */
@@ -25,11 +39,10 @@ export default function ListRow({
   tone,
   children,
 }: ListRowProps): ReactElement {
-  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   return (
     <Row gap="md" isWrapping style={styles.row}>
       {icon && <IconBox icon={icon} tone={tone} />}
-      <Column isFlexible style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
+      <Column isFlexible style={{ minWidth: getMinTextWidth(title) }}>
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </Column>

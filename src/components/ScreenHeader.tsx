@@ -35,7 +35,7 @@ export default function ScreenHeader({
         >
           {title}
         </AppText>
-        {badge && <StatusPill {...badge} />}
+        {badge && <StatusPill {...badge} numberOfLines={1} />}
       </Column>
       <View style={styles.buttonSlot}>{rightButton}</View>
     </Row>

@@ -6,16 +6,21 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 
+interface StatusPillProps extends StatusDisplay {
+  numberOfLines?: number;
+}
+
 export default function StatusPill({
   label,
   tone,
   icon,
-}: StatusDisplay): ReactElement {
+  numberOfLines,
+}: StatusPillProps): ReactElement {
   const { text, fill } = tones[tone];
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <AppText variant="badge" color={text}>
+      <AppText variant="badge" color={text} numberOfLines={numberOfLines}>
         {label}
       </AppText>
     </Row>
@@ -27,6 +32,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.round,
+    borderRadius: radii.card,
   },
 });

@@ -29,7 +29,7 @@ export default function ShiftSummary({
     return (
       <Column gap="xs">
         <AppText variant="rowTitle">{times}</AppText>
-        <Row isSpread>
+        <Row isSpread isWrapping>
           {details}
           {children}
         </Row>
@@ -38,7 +38,7 @@ export default function ShiftSummary({
   }
   return (
     <Column>
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <AppText variant="rowTitle">{shift.traineeName}</AppText>
         {children}
       </Row>

@@ -39,7 +39,7 @@ export default function WaitingWorkScreen(): ReactElement {
               {work.facultyOptions.length === 0 && (
                 <MissingSetupNotice step="faculty" />
               )}
-              <Row isSpread>
+              <Row isSpread isWrapping>
                 <AppText
                   variant="label"
                   role="heading"
