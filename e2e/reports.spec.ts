@@ -101,6 +101,17 @@ test('A trainee sees the supervision level and reason that the coordinator set',
   );
 });
 
+test('A review says when the program has no targets or conferences', async () => {
+  await openFromMenu(page, 'Trainees');
+
+  await tapControl(page, /Ben Ortiz/);
+
+  await expect(getVisibleText(page, 'No targets set')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'No conferences in this period'),
+  ).toBeVisible();
+});
+
 test('A report covers the chosen trainee and dates', async () => {
   await openFromMenu(page, 'Reports');
   await selectOption(page, 'Trainee', 'Cleo Park');

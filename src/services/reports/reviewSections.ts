@@ -22,7 +22,10 @@ export function listReviewSections(review: TraineeReview): ReviewSectionLink[] {
     name: 'TraineeAttendance',
     icon: 'qrcode-scan',
     title: 'Attendance',
-    summary: `Present at ${formatAttendanceSummary(summarizeAttendance(conferences))}`,
+    summary:
+      conferences.length === 0
+        ? 'No conferences in this period'
+        : `Present at ${formatAttendanceSummary(summarizeAttendance(conferences))}`,
   };
   if (!hasResidentRecords(trainee)) {
     return [evaluations, attendance];
@@ -39,7 +42,10 @@ export function listReviewSections(review: TraineeReview): ReviewSectionLink[] {
       name: 'TraineePrivileges',
       icon: 'shield-check-outline',
       title: 'Privileges and supervision',
-      summary: `${formatTargetSummary(targets)} targets achieved`,
+      summary:
+        targets.totalCount === 0
+          ? 'No targets set'
+          : `${formatTargetSummary(targets)} targets achieved`,
     },
     evaluations,
     {
