@@ -96,6 +96,19 @@ it('says that rejecting needs a connection, and keeps the reason', async () => {
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong side');
 });
 
+it('reopens the sheet if the rejection fails after it was closed', async () => {
+  await setOnline(device, false);
+  device.server.network.latencyMs = 5000;
+  await pressControl(/^Reject Chest tube/);
+  await typeText('Reason', 'Wrong side');
+  await pressControl('Reject');
+  await pressControl('Close');
+
+  await advanceTime(5000);
+
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
 describe('with an unsent reason', () => {
   beforeEach(async () => {
     await pressControl(/^Reject Chest tube/);
