@@ -8,6 +8,7 @@ import { MEDICINE_PROGRAM } from '../dev/sampleData/programs';
 import { expectAccessible } from './support/accessibility';
 import {
   getControl,
+  getVisibleText,
   openFromMenu,
   pickDateTime,
   selectOption,
@@ -161,6 +162,25 @@ test.describe('accessible to a resident:', () => {
     await checkMenuScreen(page, 'Settings');
   });
 
+  test('a failed item and its discard dialog', async () => {
+    await openFromMenu(page, 'Looking ahead');
+    await checkAfterTap(page, /^Leave/);
+    await page.context().setOffline(true);
+    await tapControl(page, 'Mark as leave');
+    await openFromMenu(page, 'Settings');
+    await page.route('**/api/leave-days', route =>
+      route.fulfill({
+        status: 400,
+        json: { code: 'invalid_request', message: 'The request is malformed.' },
+      }),
+    );
+    await page.context().setOffline(false);
+
+    await expect(getVisibleText(page, 'Needs attention')).toBeVisible();
+    await expectAccessible(page);
+    await checkDialog(page, 'Discard');
+  });
+
   test('privileges', async () => {
     await checkMenuScreen(page, 'Privileges');
     await checkAfterTap(page, /^Chest tube/);
@@ -309,6 +329,7 @@ test.describe('accessible to a coordinator:', () => {
     await checkDialog(page, 'New form', 'Close');
     await checkAfterTap(page, /^Shift feedback/);
     await checkDialog(page, 'Retire');
+    await checkDialog(page, 'Remove question 1');
     await tapControl(page, 'Add question');
     await discardForm(page);
   });

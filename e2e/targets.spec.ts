@@ -5,6 +5,7 @@ import {
   openTile,
   selectOption,
   tapControl,
+  tapInDialog,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
@@ -39,14 +40,18 @@ async function saveFields(editorPage = page) {
   await expect(getVisibleText(editorPage, 'Log fields saved')).toBeVisible();
 }
 
+async function enterChestTubeTarget(editorPage, target) {
+  await openTile(editorPage, 'Targets');
+  await tapControl(editorPage, /^Chest tube/);
+  await editorPage.getByLabel('Target count').fill(target);
+}
+
 test('a raised target shows its impact first, then reaches the trainee', async ({
   openApp,
 }) => {
   await insertChestTubeLogs(5, 'confirmed');
-  await openTile(page, 'Targets');
-  await tapControl(page, /^Chest tube/);
 
-  await page.getByLabel('Target count').fill('8');
+  await enterChestTubeTarget(page, '8');
   await selectOption(page, 'Supervision level', 'Oversight');
   await expect(
     getVisibleText(page, '1 trainee would lose “Achieved”.'),
@@ -61,12 +66,41 @@ test('a raised target shows its impact first, then reaches the trainee', async (
   ).toBeVisible();
 });
 
+test('a target saved by another coordinator is shown before it is replaced', async ({
+  openApp,
+  createUser,
+}) => {
+  const otherPage = await openApp(await createUser('coordinator'));
+  await enterChestTubeTarget(page, '8');
+  await enterChestTubeTarget(otherPage, '6');
+  await tapControl(otherPage, 'Save');
+  await expect(getVisibleText(otherPage, 'Target saved')).toBeVisible();
+
+  await tapControl(page, 'Save');
+  await expect(getVisibleText(page, /shows the latest version/)).toBeVisible();
+  await expect(getVisibleText(page, 'Target 6')).toBeVisible();
+  await tapControl(page, 'Save');
+
+  await expect(getControl(page, /^Chest tube.*Target 8$/)).toBeVisible();
+});
+
 test('the preview shows an unsaved field', async () => {
   await addSideField();
 
   await tapControl(page, 'Preview', 'tab');
 
   await expect(getControl(page, 'Side', 'radiogroup')).toHaveText('LeftRight');
+});
+
+test('an unsaved field is removed after a confirmation', async () => {
+  await addSideField();
+
+  await tapControl(page, 'Remove this field');
+  await tapInDialog(page, 'Remove');
+
+  await expect(page.getByTestId('log-field').last()).toContainText(
+    'Follow-up date',
+  );
 });
 
 test('added, reordered, required and retired fields reach the logger', async ({

@@ -96,6 +96,19 @@ it('says that rejecting needs a connection, and keeps the reason', async () => {
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong side');
 });
 
+it('reopens the sheet if the rejection fails after it was closed', async () => {
+  await setOnline(device, false);
+  device.server.network.latencyMs = 5000;
+  await pressControl(/^Reject Chest tube/);
+  await typeText('Reason', 'Wrong side');
+  await pressControl('Reject');
+  await pressControl('Close');
+
+  await advanceTime(5000);
+
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
 describe('with an unsent reason', () => {
   beforeEach(async () => {
     await pressControl(/^Reject Chest tube/);
@@ -107,6 +120,32 @@ describe('with an unsent reason', () => {
     await pressControl('Back');
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  it('starts another log with an empty reason', async () => {
+    await pressControl(/^Reject Arterial line/);
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
+  });
+
+  describe('after another log is rejected', () => {
+    beforeEach(async () => {
+      await pressControl(/^Reject Arterial line/);
+      await typeText('Reason', 'Not observed');
+      await pressControl('Reject');
+    });
+
+    it('restores the reason', async () => {
+      await pressControl(/^Reject Chest tube/);
+
+      expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong side');
+    });
+
+    it('still asks before leaving', async () => {
+      await pressControl('Back');
+
+      expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    });
   });
 
   it('leaves without asking once that log is confirmed', async () => {

@@ -40,6 +40,7 @@ export default function SelectSheet<Value extends string>({
   return (
     <BottomSheet
       {...sheetProps}
+      isHeightLocked={query !== ''}
       onHidden={() => setQuery('')}
       header={
         options.length >= MIN_OPTIONS_FOR_SEARCH && (
@@ -77,7 +78,7 @@ export default function SelectSheet<Value extends string>({
         <AppText isCentered style={styles.option}>
           {query
             ? 'Nothing matches that search.'
-            : 'Your program has not set up any yet.'}
+            : 'Your program has not set up any yet. A coordinator can add them.'}
         </AppText>
       )}
     </BottomSheet>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import Button from '../../components/Button';
-import Checkbox from '../../components/Checkbox';
 import DiscardDialog from '../../components/DiscardDialog';
 import ErrorNotice from '../../components/ErrorNotice';
+import FormErrorsNotice from '../../components/FormErrorsNotice';
 import FormTextField from '../../components/FormTextField';
 import EpaLevelFields from '../../components/observations/EpaLevelFields';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollBody from '../../components/ScrollBody';
+import RetiredField from '../../components/setup/RetiredField';
 import { useEpaEditor } from '../../hooks/observations/useEpaEditor';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -30,21 +30,10 @@ export default function EpaEditorScreen(): ReactElement {
         />
         <FormTextField control={control} name="title" label="Title" />
         <EpaLevelFields control={control} />
-        {epa && (
-          <Controller
-            control={control}
-            name="retired"
-            render={({ field }) => (
-              <Checkbox
-                label="Retired: not offered for new observations"
-                isChecked={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        )}
+        {epa && <RetiredField control={control} name="retired" />}
       </ScrollBody>
       <ScreenFooter>
+        <FormErrorsNotice control={control} />
         <ErrorNotice error={editor.saveError}>
           {editor.isStale && (
             <Button

@@ -21,7 +21,10 @@ export function listReviewSections(review: TraineeReview): ReviewSectionLink[] {
     name: 'TraineeAttendance',
     icon: 'qrcode-scan',
     title: 'Attendance',
-    summary: `Present at ${formatAttendanceSummary(summarizeAttendance(conferences))}`,
+    summary:
+      conferences.length === 0
+        ? 'No conferences in this period'
+        : `Present at ${formatAttendanceSummary(summarizeAttendance(conferences))}`,
   };
   if (!trainee.hasResidentRecords) {
     return [evaluations, attendance];
@@ -38,7 +41,10 @@ export function listReviewSections(review: TraineeReview): ReviewSectionLink[] {
       name: 'TraineePrivileges',
       icon: 'shield-check-outline',
       title: 'Privileges and supervision',
-      summary: `${formatTargetSummary(targets)} targets achieved`,
+      summary:
+        targets.totalCount === 0
+          ? 'No targets set'
+          : `${formatTargetSummary(targets)} targets achieved`,
     },
     evaluations,
     {
