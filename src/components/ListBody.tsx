@@ -20,6 +20,9 @@ interface ListBodyProps<Item> {
   emptyState?: EmptyStateProps;
 }
 
+// FlashList lays out each batch of rows before it mounts the next, 2 by default.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
+
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
 }
@@ -66,6 +69,7 @@ export default function ListBody<Item>({
       }
       // By default FlashList holds the scroll offset, which hides a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
+      overrideProps={OVERRIDE_PROPS}
       onEndReached={loadState.loadMore}
       onRefresh={refresh.run}
       refreshing={refresh.isPending}

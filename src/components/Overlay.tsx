@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -45,8 +46,7 @@ function DismissalListener({ onDismissed }: { onDismissed(): void }): null {
   return null;
 }
 
-/** The modal under every dialog, sheet and menu. */
-export default function Overlay({
+function OverlayModal({
   isVisible,
   label,
   placement,
@@ -85,6 +85,15 @@ export default function Overlay({
       {onHidden && <DismissalListener onDismissed={onHidden} />}
     </Modal>
   );
+}
+
+/** The modal under every dialog, sheet and menu. It is mounted when first shown. */
+export default function Overlay(props: OverlayProps): ReactElement | null {
+  const [wasShown, setWasShown] = useState(props.isVisible);
+  if (props.isVisible && !wasShown) {
+    setWasShown(true);
+  }
+  return wasShown ? <OverlayModal {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -107,12 +107,10 @@ function HourDayCard({
               entry={entry}
               syncState={syncState}
               catalog={catalog}
-              onOpen={
-                isEditable || hasFailed ? () => onOpenEntry(entry) : undefined
-              }
+              onOpen={isEditable || hasFailed ? onOpenEntry : undefined}
               onApprove={
                 isAwaitingApproval(entry, today) && !hasFailed
-                  ? () => onApproveEntry(entry)
+                  ? onApproveEntry
                   : undefined
               }
             />

@@ -1,5 +1,10 @@
-import { formatHours, measureHours, type Catalog } from '@wardtally/domain';
-import type { ReactElement } from 'react';
+import {
+  formatHours,
+  measureHours,
+  type Catalog,
+  type HourEntry,
+} from '@wardtally/domain';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../config/theme';
 import { getLocationName } from '../../services/catalog';
@@ -20,11 +25,11 @@ import Touchable from '../Touchable';
 interface HourEntryRowProps extends HourRow {
   catalog: Catalog | undefined;
   /** Omit both handlers for a read-only row. */
-  onOpen?(): void;
-  onApprove?(): void;
+  onOpen?(entry: HourEntry): void;
+  onApprove?(entry: HourEntry): void;
 }
 
-export default function HourEntryRow({
+function HourEntryRow({
   entry,
   syncState,
   catalog,
@@ -63,7 +68,7 @@ export default function HourEntryRow({
   return (
     <View style={styles.row}>
       {onOpen ? (
-        <Touchable onPress={onOpen} style={styles.content}>
+        <Touchable onPress={() => onOpen(entry)} style={styles.content}>
           {content}
         </Touchable>
       ) : (
@@ -77,13 +82,15 @@ export default function HourEntryRow({
             icon="check"
             label={`Approve ${formatShortDate(entry.date)}, ${timeRange}`}
             isRaised
-            onPress={onApprove}
+            onPress={() => onApprove(entry)}
           />
         </View>
       )}
     </View>
   );
 }
+
+export default memo(HourEntryRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -43,11 +43,7 @@ export default function ScheduledReviewSheet({
       </AppText>
       {entries.map(entry => (
         <Section key={entry.id} title={formatShortDate(entry.date)}>
-          <HourEntryRow
-            entry={entry}
-            catalog={catalog}
-            onOpen={() => onOpenEntry(entry)}
-          />
+          <HourEntryRow entry={entry} catalog={catalog} onOpen={onOpenEntry} />
         </Section>
       ))}
     </BottomSheet>
