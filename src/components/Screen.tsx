@@ -46,7 +46,9 @@ export default function Screen({
     >
       <ScreenHeader
         title={title}
-        badge={isOnline ? badge : OFFLINE_BADGE}
+        badges={[badge, isOnline ? undefined : OFFLINE_BADGE].filter(
+          item => item !== undefined,
+        )}
         leftButton={
           leftButton ?? (
             <IconButton

@@ -10,14 +10,14 @@ import StatusPill from './StatusPill';
 
 interface ScreenHeaderProps {
   title: string;
-  badge?: StatusDisplay;
+  badges?: readonly StatusDisplay[];
   leftButton: ReactNode;
   rightButton: ReactNode;
 }
 
 export default function ScreenHeader({
   title,
-  badge,
+  badges = [],
   leftButton,
   rightButton,
 }: ScreenHeaderProps): ReactElement {
@@ -35,7 +35,13 @@ export default function ScreenHeader({
         >
           {title}
         </AppText>
-        {badge && <StatusPill {...badge} numberOfLines={1} />}
+        {badges.length > 0 && (
+          <Row gap="xs" isWrapping style={styles.badges}>
+            {badges.map(badge => (
+              <StatusPill key={badge.label} {...badge} numberOfLines={1} />
+            ))}
+          </Row>
+        )}
       </Column>
       <View style={styles.buttonSlot}>{rightButton}</View>
     </Row>
@@ -52,6 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
+  badges: { maxWidth: '100%', justifyContent: 'center' },
   buttonSlot: { width: sizes.touchTarget },
   // As high as a title with a badge, so that going offline does not shift the page.
   center: { minHeight: 50, alignItems: 'center', justifyContent: 'center' },
