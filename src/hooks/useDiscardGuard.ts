@@ -1,5 +1,6 @@
 import {
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
@@ -16,14 +17,26 @@ export interface DiscardGuard {
 /** Asks before a changed form is left by any means, Android's back button too. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useAppNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isMenuShown = useIsMenuShown();
   const isLeaving = useRef(false);
+
+  // A dialog cannot be presented from a screen that another one covers.
+  function returnToForm(): void {
+    const { routes, index } = navigation.getState();
+    const coveringCount =
+      index - routes.findIndex(({ key }) => key === route.key);
+    if (coveringCount > 0) {
+      navigation.pop(coveringCount);
+    }
+  }
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeaving.current) {
       navigation.dispatch(data.action);
     } else {
+      returnToForm();
       setBlockedAction(data.action);
     }
   });
@@ -36,6 +49,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       onConfirm() {
         setBlockedAction(undefined);
         if (blockedAction) {
+          isLeaving.current = true;
           navigation.dispatch(blockedAction);
         }
       },
