@@ -155,3 +155,11 @@ it('asks before a changed form is left through the menu', async () => {
     screen.getByRole('button', { name: 'Location: Main OR' }),
   ).toBeOnTheScreen();
 });
+
+it('says what to do when the program has no location', async () => {
+  device.server.catalog.locations = [];
+
+  await openEditor(/^Add hours: Today/);
+
+  expect(screen.getByText('No locations yet')).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import {
   formatHours,
   getHoursLeft,
   getWindowTotals,
+  isCounted,
   listWeeklyHours,
 } from '@wardtally/domain';
 import type { ReactElement } from 'react';
@@ -33,6 +34,12 @@ export default function OutlookScreen(): ReactElement {
   return (
     <Screen title="Looking ahead">
       <ScrollBody loadState={loadState}>
+        {!entries.some(isCounted) && (
+          <Notice
+            tone="planned"
+            message="You have no recent hours. These figures count what you log under Hours."
+          />
+        )}
         <FigureCard
           icon="timer-sand"
           tone={hoursLeft > 0 ? 'brand' : 'problem'}
