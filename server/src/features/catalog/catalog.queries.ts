@@ -5,6 +5,7 @@ import {
   type Person,
 } from '@wardtally/domain';
 import type { Queryable } from '../../db/database';
+import { prepareQuery } from '../../db/prepared-query';
 
 const ENTRY_COLUMNS = ['id', 'name', 'retired', 'version'] as const;
 const DEPARTMENT_COLUMNS = [...ENTRY_COLUMNS, 'programId'] as const;
@@ -47,18 +48,28 @@ export function listLocations(
     .execute();
 }
 
+const selectLocation = prepareQuery<
+  { programId: string; locationId: string },
+  Location
+>((database, bind) =>
+  database
+    .selectFrom('locations')
+    .select(LOCATION_COLUMNS)
+    .where('programId', '=', bind('programId'))
+    .where('id', '=', bind('locationId')),
+);
+
 /** Includes retired locations, which a queued write may still refer to. */
-export function getLocation(
+export async function getLocation(
   database: Queryable,
   programId: string,
   locationId: string,
 ): Promise<Location> {
-  return database
-    .selectFrom('locations')
-    .select(LOCATION_COLUMNS)
-    .where('programId', '=', programId)
-    .where('id', '=', locationId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('location'));
+  const [location] = await selectLocation(database, { programId, locationId });
+  if (!location) {
+    throw createNotFoundError('location');
+  }
+  return location;
 }
 
 export function listFaculty(
