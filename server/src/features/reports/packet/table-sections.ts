@@ -11,8 +11,8 @@ import { formatDate, type Packet } from './packet';
 import { drawTable, type TableColumn } from './table';
 
 const PRIVILEGE_COLUMNS: TableColumn[] = [
-  { header: 'Procedure', width: 104 },
-  { header: 'Department', width: 82 },
+  { header: 'Procedure', width: 98 },
+  { header: 'Department', width: 78 },
   { header: 'In period', width: 50, align: 'center' },
   { header: 'Total', width: 34, align: 'center' },
   { header: 'Target', width: 42, align: 'center' },
