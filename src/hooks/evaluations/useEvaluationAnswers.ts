@@ -16,7 +16,7 @@ import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useDisclosure, type Disclosure } from '../useDisclosure';
 import { useOutboxItems } from '../useOutboxItems';
 import { useSession } from '../useSession';
-import { useSubmitAndLeave } from '../useSubmitAndLeave';
+import { useSubmitAndLeave } from '../forms/useSubmitAndLeave';
 
 export interface AnswerEditor {
   answers: EvaluationAnswers;

@@ -5,7 +5,7 @@ import { showErrorToast } from '../../services/toast';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import type { DiscardGuard } from '../useDiscardGuard';
 import { useSession } from '../useSession';
-import { useSubmitAndLeave } from '../useSubmitAndLeave';
+import { useSubmitAndLeave } from '../forms/useSubmitAndLeave';
 
 export function useWithdrawEvaluation(
   evaluation: Evaluation,

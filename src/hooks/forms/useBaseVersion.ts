@@ -1,5 +1,5 @@
+import { isVersionConflict } from '@wardtally/domain';
 import { useState } from 'react';
-import { useVersionConflict } from '../useVersionConflict';
 
 interface BaseVersion<Version> {
   /** The version to send with a write. */
@@ -14,10 +14,14 @@ export function useBaseVersion<Version extends number | undefined>(
   latestVersion: Version,
 ): BaseVersion<Version> {
   const [openedVersion] = useState(latestVersion);
-  const { hasConflict, recordError } = useVersionConflict(undefined);
+  const [hasConflict, setHasConflict] = useState(false);
   return {
     baseVersion: hasConflict ? latestVersion : openedVersion,
     hasConflict,
-    recordError,
+    recordError(error) {
+      if (isVersionConflict(error)) {
+        setHasConflict(true);
+      }
+    },
   };
 }

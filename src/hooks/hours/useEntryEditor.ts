@@ -32,7 +32,7 @@ import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOutboxItems } from '../useOutboxItems';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
-import { useSubmitAndLeave } from '../useSubmitAndLeave';
+import { useSubmitAndLeave } from '../forms/useSubmitAndLeave';
 import type { HoursData } from './useHours';
 
 export type EditorCommand =

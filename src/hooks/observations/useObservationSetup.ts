@@ -18,7 +18,7 @@ import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useOutboxItems } from '../useOutboxItems';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
-import { useSubmitAndLeave } from '../useSubmitAndLeave';
+import { useSubmitAndLeave } from '../forms/useSubmitAndLeave';
 import { useObservations } from './useObservations';
 
 interface SelectBinding {

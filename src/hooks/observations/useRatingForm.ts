@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import { buildCompleteRequest } from '../../services/observations/observationRequests';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
-import { useSubmitAndLeave } from '../useSubmitAndLeave';
+import { useSubmitAndLeave } from '../forms/useSubmitAndLeave';
 
 export interface RatingForm {
   form: UseFormReturn<

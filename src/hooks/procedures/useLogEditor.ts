@@ -23,7 +23,7 @@ import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
-import { useSubmitAndLeave } from '../useSubmitAndLeave';
+import { useSubmitAndLeave } from '../forms/useSubmitAndLeave';
 import type { LogDetail } from './useLogDetail';
 import { useRecentLogs } from './useLogOverview';
 

@@ -15,7 +15,7 @@ import { useHours } from '../../hooks/hours/useHours';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useSubmitAndLeave } from '../../hooks/useSubmitAndLeave';
+import { useSubmitAndLeave } from '../../hooks/forms/useSubmitAndLeave';
 import FailedItemNotice from '../settings/FailedItemNotice';
 
 export default function ExplanationScreen(): ReactElement {

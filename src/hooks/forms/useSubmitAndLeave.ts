@@ -1,10 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
-import { getOutboxKind } from '../services/outbox/kinds';
-import type { OutboxRequest } from '../services/outbox/types';
-import { showErrorToast, showSubmitToast } from '../services/toast';
-import { useAppNavigation } from './useAppNavigation';
-import type { DiscardGuard } from './useDiscardGuard';
-import { useSession } from './useSession';
+import { getOutboxKind } from '../../services/outbox/kinds';
+import type { OutboxRequest } from '../../services/outbox/types';
+import { showErrorToast, showSubmitToast } from '../../services/toast';
+import { useAppNavigation } from '../useAppNavigation';
+import type { DiscardGuard } from '../useDiscardGuard';
+import { useSession } from '../useSession';
 
 interface FormSubmission {
   requests: readonly OutboxRequest[];
