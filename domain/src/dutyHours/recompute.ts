@@ -1,6 +1,6 @@
 // Incremental recomputation: bounds the work after a change, so that its cost
 // does not grow with the trainee's history.
-import { addDays, getDateBounds, type DateRange } from '../common';
+import { addDays, type DateRange } from '../common';
 import { findViolations } from './findViolations';
 import { WINDOW_DAYS } from './limits';
 import type { DutyEntry, Violation } from './schemas';
@@ -20,21 +20,6 @@ export function isViolationInRange(
   range: DateRange,
 ): boolean {
   return violation.periodStart <= range.to && violation.periodEnd >= range.from;
-}
-
-/** Returns the smallest range that contains `range` and each of `periods`. */
-export function widenToPeriods(
-  range: DateRange,
-  periods: readonly Pick<Violation, 'periodStart' | 'periodEnd'>[],
-): DateRange {
-  return getDateBounds([
-    range.from,
-    range.to,
-    ...periods.flatMap(({ periodStart, periodEnd }) => [
-      periodStart,
-      periodEnd,
-    ]),
-  ]);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  findCautionsInRange,
   resolveReviewRange,
   summarizeEvaluationResults,
   summarizeObservedActivities,
@@ -26,7 +27,7 @@ import { loadTraineeConferences } from './queries/attendance.queries';
 import {
   listExplainedViolations,
   listHourHistoryBefore,
-  loadTraineeDutyRecords,
+  loadDutyRecords,
 } from './queries/hours.queries';
 import {
   listReviewPrivileges,
@@ -60,8 +61,8 @@ export class TraineesService {
     const trainee = await getTrainee(database, scope.programId, id);
 
     // Two batches, so that one review does not take every pooled connection.
-    const [{ entries, cautions }, violations, privileges] = await Promise.all([
-      loadTraineeDutyRecords(database, id, range),
+    const [getDutyRecords, violations, privileges] = await Promise.all([
+      loadDutyRecords(database, [id], range),
       listExplainedViolations(database, id, range),
       listReviewPrivileges(database, scope, trainee),
     ]);
@@ -72,12 +73,13 @@ export class TraineesService {
         listCompletedObservations(database, scope, trainee),
         loadTraineeConferences(database, scope, [id]),
       ]);
+    const dutyRecords = getDutyRecords(id);
     return {
       trainee,
       range,
-      hours: summarizeReviewHours(entries, range),
+      hours: summarizeReviewHours(dutyRecords.entries, range),
       violations,
-      cautions,
+      cautions: findCautionsInRange(dutyRecords, range),
       targets: getTargets(id),
       privileges,
       evaluationResults: summarizeEvaluationResults(evaluations),

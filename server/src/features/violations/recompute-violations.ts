@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   findViolationsInRange,
+  getDateBounds,
   isSameViolation,
   isViolationInRange,
   padByWindow,
-  widenToPeriods,
   type DateRange,
   type DutyEntry,
   type Violation,
@@ -39,7 +39,11 @@ async function loadAffectedViolations(
           isViolationInRange(violation, range),
         )
       : await listViolationsInRange(transaction, userId, range);
-  const widenedRange = widenToPeriods(range, stored);
+  const widenedRange = getDateBounds([
+    range.from,
+    range.to,
+    ...stored.flatMap(({ periodStart, periodEnd }) => [periodStart, periodEnd]),
+  ]);
   return isDeepStrictEqual(widenedRange, range)
     ? { range, stored }
     : loadAffectedViolations(transaction, userId, widenedRange, preloaded);

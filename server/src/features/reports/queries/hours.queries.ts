@@ -1,9 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
-  findCautionsInRange,
   getDutyContextRange,
-  widenToPeriods,
-  type Caution,
   type DateRange,
   type DutyRecords,
   type HourEntry,
@@ -57,22 +53,6 @@ export async function loadDutyRecords(
     entries: getEntries(userId),
     leaveDates: getLeaveDays(userId).map(day => day.date),
   });
-}
-
-/** Like loadDutyRecords, but also covers the whole period of each caution in `range`. */
-export async function loadTraineeDutyRecords(
-  database: Queryable,
-  userId: string,
-  range: DateRange,
-  loadedRange = range,
-): Promise<DutyRecords & { cautions: Caution[] }> {
-  const getDutyRecords = await loadDutyRecords(database, [userId], loadedRange);
-  const records = getDutyRecords(userId);
-  const cautions = findCautionsInRange(records, range);
-  const widenedRange = widenToPeriods(loadedRange, cautions);
-  return isDeepStrictEqual(widenedRange, loadedRange)
-    ? { ...records, cautions }
-    : loadTraineeDutyRecords(database, userId, range, widenedRange);
 }
 
 /** Lists entries of every status, with their times in the program's zone. */

@@ -3,6 +3,7 @@ import {
   DUTY_RULE_LABELS,
   explainCaution,
   explainViolation,
+  findCautionsInRange,
   getDurationMs,
   HOUR_MS,
   isCounted,
@@ -15,7 +16,7 @@ import { formatEnumValue } from '../labels';
 import {
   listExplainedViolations,
   listLocalEntries,
-  loadTraineeDutyRecords,
+  loadDutyRecords,
 } from '../queries/hours.queries';
 import type { TraineeReport } from './trainee-report';
 
@@ -74,7 +75,7 @@ export const VIOLATIONS_REPORT: TraineeReport = {
   ],
   async listRows(database, { range }, { id }) {
     const violations = await listExplainedViolations(database, id, range);
-    const { cautions } = await loadTraineeDutyRecords(database, id, range);
+    const getDutyRecords = await loadDutyRecords(database, [id], range);
     return [
       ...violations.map(violation => [
         'Violation',
@@ -83,7 +84,7 @@ export const VIOLATIONS_REPORT: TraineeReport = {
         explainViolation(violation),
         violation.explanation,
       ]),
-      ...cautions.map(caution => [
+      ...findCautionsInRange(getDutyRecords(id), range).map(caution => [
         'Caution',
         CAUTION_LABELS[caution.rule],
         ...listFindingCells(caution),
