@@ -7,12 +7,21 @@ import type { DutyEntry, Violation } from './schemas';
 
 export type ViolationKey = Pick<Violation, 'rule' | 'entryIds'>;
 
+// A longer shift is a stored violation, whose period the range already includes.
+const SHIFT_PADDING_DAYS = 7;
+
+function padRange({ from, to }: DateRange, dayCount: number): DateRange {
+  return { from: addDays(from, -dayCount), to: addDays(to, dayCount) };
+}
+
 /** Returns all dates that share a 28-day window with a date in `range`. */
 export function padByWindow(range: DateRange): DateRange {
-  return {
-    from: addDays(range.from, 1 - WINDOW_DAYS),
-    to: addDays(range.to, WINDOW_DAYS - 1),
-  };
+  return padRange(range, WINDOW_DAYS - 1);
+}
+
+/** Adds the dates needed to complete a shift that crosses an end of `range`. */
+export function padByShift(range: DateRange): DateRange {
+  return padRange(range, SHIFT_PADDING_DAYS);
 }
 
 export function isViolationInRange(

@@ -2,6 +2,7 @@ import {
   getEditableRange,
   getVisibleRange,
   MAX_QUEUE_AGE_MS,
+  padByShift,
   padByWindow,
   type HourRuleContext,
 } from '@wardtally/domain';
@@ -40,7 +41,7 @@ export async function loadHourRuleContext(
   const { user, now, timeZone } = context;
   const today = getSavedDate(context);
   const lastVisibleDate = getVisibleRange(today).to;
-  const loadedFrom = padByWindow(padByWindow(getEditableRange(today))).from;
+  const loadedFrom = padByShift(padByWindow(getEditableRange(today))).from;
 
   const [recentEntries, violations] = await Promise.all([
     listVisibleEntries(transaction, {

@@ -3,8 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   findViolationsInRange,
   getDateBounds,
+  isDateInRange,
   isSameViolation,
   isViolationInRange,
+  padByShift,
   padByWindow,
   type DateRange,
   type DutyEntry,
@@ -83,11 +85,10 @@ export async function recomputeViolations(
     padByWindow(changedRange),
     preloaded,
   );
-  // The padding completes any shift that starts before `range`.
-  const entryRange = padByWindow(range);
+  const entryRange = padByShift(range);
   const entries =
     preloaded && preloaded.from <= entryRange.from
-      ? preloaded.entries
+      ? preloaded.entries.filter(({ date }) => isDateInRange(date, entryRange))
       : await listEntriesInRange(transaction, userId, entryRange);
   const current = assignIds(
     findViolationsInRange(entries, range),
