@@ -67,11 +67,9 @@ export const privilegeSchema = z.object({
   completed: z.int(),
   status: z.enum(['in_progress', 'achieved']),
   supervision: supervisionSchema,
-  // The default lets the app read a 0.1.0 server, which omits the field.
   supervisionReason: z
     .string()
     .nullable()
-    .default(null)
     .describe('Null unless a coordinator set the trainee’s own level.'),
 });
 export type Privilege = z.infer<typeof privilegeSchema>;
