@@ -22,7 +22,7 @@ interface FormSubmission {
 export function useSubmitAndLeave({
   leaveScreen,
 }: DiscardGuard): (submission: FormSubmission) => Promise<void> {
-  const { outbox, queryClient } = useSession();
+  const { outbox } = useSession();
   const navigation = useAppNavigation();
   const getTopRouteKey = (): string | undefined =>
     navigation.getState().routes.at(-1)?.key;
