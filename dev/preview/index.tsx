@@ -7,6 +7,7 @@ import App from '../../App';
 import EmptyState from '../../src/components/EmptyState';
 import { fonts } from '../../src/config/theme';
 import { createBrowserServices } from './browserServices';
+import './coveredScreens.css';
 import { useExclusiveTabLock } from './useExclusiveTabLock';
 
 const services = createBrowserServices();
