@@ -168,6 +168,24 @@ test('leaving the roster with an unsaved reason asks first', async ({
   await expect(getVisibleText(page, 'Leave without saving?')).toBeVisible();
 });
 
+test('leaving through the menu asks about a reason on the roster below', async ({
+  createUser,
+  openRoster,
+}) => {
+  await createUser('gme', 'ada.moss');
+  const page = await openRoster();
+  await tapControl(page, 'Absent (1)', 'tab');
+  await tapControl(page, 'Mark present: Ada Moss');
+  await getControl(page, 'Reason', 'textbox').fill('Phone was flat');
+  await tapInDialog(page, 'Close');
+  await tapControl(page, 'Edit');
+
+  await tapControl(page, 'Menu');
+  await tapControl(page, 'Settings', 'link');
+
+  await expect(getVisibleText(page, 'Leave without saving?')).toBeVisible();
+});
+
 test('each trainee of the roster keeps their own unsaved reason', async ({
   createUser,
   openRoster,

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -62,9 +61,7 @@ export function useReasonForm<Item, Result>({
   const hasUnsentReason =
     (formState.isDirty && isOpen) ||
     items.some(listedItem => drafts[getDraftKey(listedItem)]?.trim());
-  // A screen lower in the stack cannot show the dialog.
-  const isFocused = useIsFocused();
-  const discardGuard = useDiscardGuard(hasUnsentReason && isFocused);
+  const discardGuard = useDiscardGuard(hasUnsentReason);
 
   function storeDraft(draftItem: Item, reason: string): void {
     setDrafts(current => ({ ...current, [getDraftKey(draftItem)]: reason }));
